@@ -1,0 +1,78 @@
+"""Base views whose queryset holds only the rows of the user's sites."""
+
+from functools import cached_property
+from typing import Any, Protocol, cast, final
+from uuid import UUID
+
+from django.db.models import QuerySet
+from rest_framework.exceptions import NotFound
+from rest_framework.generics import GenericAPIView
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.permissions import SAFE_METHODS, IsAuthenticated
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from core.permissions import ALL_ROLES, Role
+from core.serializers import SiteQuerySerializer, validate_input
+
+
+class SiteMember(Protocol):
+    role: str
+    site_ids: list[UUID]
+
+
+class SiteScopedView(GenericAPIView):
+    """Subclasses set queryset and narrow it in filter_queryset. Writes need write_roles."""
+
+    permission_classes = [IsAuthenticated]
+    read_roles: frozenset[Role] = ALL_ROLES
+    write_roles: frozenset[Role] = frozenset()
+    lookup_field = "id"
+    # The ORM path from the queryset's model to its site.
+    site_lookup = "site"
+
+    def check_permissions(self, request: Request) -> None:
+        super().check_permissions(request)
+        allowed_roles = self.read_roles if request.method in SAFE_METHODS else self.write_roles
+        if cast(SiteMember, request.user).role not in allowed_roles:
+            self.permission_denied(request, "Your role does not allow this action.")
+
+    def get_site_ids(self) -> list[UUID]:
+        return cast(SiteMember, self.request.user).site_ids
+
+    def check_site_access(self, site_id: UUID) -> None:
+        if site_id not in cast(SiteMember, self.request.user).site_ids:
+            raise NotFound
+
+    @final
+    def get_queryset(self) -> QuerySet:
+        return super().get_queryset().filter(**{f"{self.site_lookup}__in": self.get_site_ids()})
+
+
+class SiteScopedDetailView(RetrieveModelMixin, SiteScopedView):
+    def get(self, request: Request, **path_parameters: Any) -> Response:
+        return self.retrieve(request)
+
+
+class SiteScopedListView(ListModelMixin, SiteScopedView):
+    query_serializer_class: type[SiteQuerySerializer] = SiteQuerySerializer
+    # Non-null fields or annotations that together are unique; "-" means descending.
+    ordering: tuple[str, ...]
+
+    @cached_property
+    def query(self) -> dict[str, Any]:
+        """The validated query parameters. An empty parameter counts as omitted."""
+        parameters = {name: value for name, value in self.request.query_params.items() if value}
+        return validate_input(self.query_serializer_class, parameters)
+
+    def get_site_ids(self) -> list[UUID]:
+        if "site_id" not in self.query:
+            return super().get_site_ids()
+        self.check_site_access(self.query["site_id"])
+        return [self.query["site_id"]]
+
+    def get_ordering(self) -> tuple[str, ...]:
+        return self.ordering
+
+    def get(self, request: Request, **path_parameters: Any) -> Response:
+        return self.list(request)
