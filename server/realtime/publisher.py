@@ -1,4 +1,4 @@
-"""Sends socket messages to a site's users once the current transaction commits."""
+"""Sends socket messages once the current transaction commits. A failed send fails no write."""
 
 from collections.abc import Iterable
 from typing import Any
@@ -9,20 +9,29 @@ from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
 
+from realtime.groups import get_site_group, get_user_group
+from realtime.sender import GroupSender
+from realtime.sequences import allocate_sequence_number
 
-def get_site_group(site_id: UUID) -> str:
-    return f"site.{site_id}"
+_sender = GroupSender()
+
+
+def _send_on_commit(group: str, message: dict[str, Any]) -> None:
+    def send_message() -> None:
+        async_to_sync(_sender.send_message)(channel_layers[DEFAULT_CHANNEL_LAYER], group, message)
+
+    transaction.on_commit(send_message, robust=True)
 
 
 def publish_to_site(site_id: UUID, payload: dict[str, Any]) -> None:
-    """payload holds only JSON types. A failed send is logged and does not fail the write."""
-
-    def send_message() -> None:
-        async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)(
-            get_site_group(site_id), {"type": "forward.payload", "payload": payload}
-        )
-
-    transaction.on_commit(send_message, robust=True)
+    """Call inside lock_site. payload holds only JSON types."""
+    message = {
+        "type": "forward.payload",
+        "site_id": str(site_id),
+        "sequence_number": allocate_sequence_number(site_id),
+        "payload": payload,
+    }
+    _send_on_commit(get_site_group(site_id), message)
 
 
 def publish_records_changed(
@@ -39,3 +48,7 @@ def publish_records_changed(
     }
     if any(changed_ids.values()):
         publish_to_site(site_id, {"type": "records_changed", "siteId": str(site_id), **changed_ids})
+
+
+def publish_access_changed(user_id: UUID, **signal_arguments: Any) -> None:
+    _send_on_commit(get_user_group(user_id), {"type": "revoke.access"})

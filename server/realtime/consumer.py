@@ -1,0 +1,161 @@
+"""The /realtime WebSocket. docs/realtime.md describes its protocol."""
+
+import asyncio
+import logging
+import time
+from contextlib import suppress
+from enum import IntEnum
+from typing import Any
+from uuid import UUID
+
+import orjson
+from channels.consumer import get_handler_name
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import DatabaseError
+from redis import RedisError
+
+from realtime.access import SocketAccess, get_socket_access
+from realtime.groups import get_site_group, get_user_group
+from realtime.sequences import SequenceTracker, get_last_sequence_numbers
+
+logger = logging.getLogger(__name__)
+
+
+class CloseCode(IntEnum):
+    """4000 plus the nearest HTTP status."""
+
+    INVALID_MESSAGE = 4400
+    INVALID_TOKEN = 4401
+    ACCESS_CHANGED = 4403
+    AUTHENTICATION_TIMEOUT = 4408
+    MESSAGE_LOST = 4410
+    UNAVAILABLE = 4503
+
+
+class RealtimeConsumer(AsyncWebsocketConsumer):
+    def __init__(
+        self,
+        authentication_timeout_sec: float = 10,
+        verification_interval_sec: float = 8,
+        delivery_timeout_sec: float = 2,
+    ) -> None:
+        super().__init__()
+        self.authentication_timeout_sec = authentication_timeout_sec
+        self.verification_interval_sec = verification_interval_sec
+        self.delivery_timeout_sec = delivery_timeout_sec
+        self.is_closed = False
+        self.is_subscribed = False
+        self.joined_groups: list[str] = []
+        self.trackers_by_site_id: dict[UUID, SequenceTracker] = {}
+        self.tasks: list[asyncio.Task[None]] = []
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        # Channels skips disconnect() after an exception, so the cleanup is here.
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Closing a socket because the channel layer failed: %s", error)
+            if not self.is_closed:
+                await send({"type": "websocket.close", "code": CloseCode.UNAVAILABLE.value})
+        finally:
+            for task in self.tasks:
+                task.cancel()
+            for group in self.joined_groups:
+                with suppress(RedisError):
+                    await self.channel_layer.group_discard(group, self.channel_name)
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method switches to a thread for each message to close database connections,
+        # which dominates the cost of a broadcast. database_sync_to_async closes them already.
+        await getattr(self, get_handler_name(message))(message)
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.tasks.append(asyncio.create_task(self.enforce_authentication_timeout()))
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        try:
+            content = orjson.loads(text_data or "")
+        except orjson.JSONDecodeError:
+            content = None
+
+        match content:
+            case {"accessToken": str(encoded_token)} if not self.is_subscribed:
+                await self.start_subscription(encoded_token)
+            case {"type": "ping"} if self.is_subscribed:
+                # The pong passes through the channel layer, so it also proves that Redis delivers.
+                await self.channel_layer.send(self.channel_name, {"type": "send.pong"})
+            case _:
+                await self.close_socket(CloseCode.INVALID_MESSAGE)
+
+    async def start_subscription(self, encoded_token: str) -> None:
+        access = await database_sync_to_async(get_socket_access)(encoded_token)
+        if access is None:
+            await self.close_socket(CloseCode.INVALID_TOKEN)
+            return
+
+        self.joined_groups = [get_user_group(access.user_id), *map(get_site_group, access.site_ids)]
+        for group in self.joined_groups:
+            await self.channel_layer.group_add(group, self.channel_name)
+        last_numbers = await database_sync_to_async(get_last_sequence_numbers)(access.site_ids)
+        self.trackers_by_site_id = {
+            site_id: SequenceTracker(number) for site_id, number in last_numbers.items()
+        }
+        self.is_subscribed = True
+        self.tasks += [
+            asyncio.create_task(self.enforce_token_expiry(access)),
+            asyncio.create_task(self.monitor_subscription(encoded_token, access)),
+        ]
+
+    async def enforce_authentication_timeout(self) -> None:
+        await asyncio.sleep(self.authentication_timeout_sec)
+        if not self.is_subscribed:
+            await self.close_socket(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    async def enforce_token_expiry(self, access: SocketAccess) -> None:
+        await asyncio.sleep(access.expiry_timestamp - time.time())
+        await self.close_socket(CloseCode.INVALID_TOKEN)
+
+    async def monitor_subscription(self, encoded_token: str, access: SocketAccess) -> None:
+        """Compares the socket with PostgreSQL, because Redis can lose any message."""
+        try:
+            while not self.is_closed:
+                await asyncio.sleep(self.verification_interval_sec)
+                await self.verify_access(encoded_token, access)
+                await self.verify_delivery(access)
+        except DatabaseError as error:
+            logger.warning("Closing a socket because the database failed: %s", error)
+            await self.close_socket(CloseCode.UNAVAILABLE)
+
+    async def verify_access(self, encoded_token: str, access: SocketAccess) -> None:
+        if await database_sync_to_async(get_socket_access)(encoded_token) != access:
+            await self.close_socket(CloseCode.ACCESS_CHANGED)
+
+    async def verify_delivery(self, access: SocketAccess) -> None:
+        last_numbers = await database_sync_to_async(get_last_sequence_numbers)(access.site_ids)
+        await asyncio.sleep(self.delivery_timeout_sec)
+        for site_id, tracker in self.trackers_by_site_id.items():
+            if not tracker.has_all_numbers_through(last_numbers[site_id]):
+                await self.close_socket(CloseCode.MESSAGE_LOST)
+
+    async def send_payload(self, payload: dict[str, Any]) -> None:
+        if not self.is_closed:
+            await self.send(text_data=orjson.dumps(payload).decode())
+
+    async def close_socket(self, code: CloseCode) -> None:
+        if not self.is_closed:
+            self.is_closed = True
+            await self.close(code.value, code.name.lower())
+
+    # Handlers of channel layer messages, each named by the message's "type".
+
+    async def forward_payload(self, message: dict[str, Any]) -> None:
+        self.trackers_by_site_id[UUID(message["site_id"])].add_number(message["sequence_number"])
+        await self.send_payload(message["payload"])
+
+    async def send_pong(self, message: dict[str, Any]) -> None:
+        await self.send_payload({"type": "pong"})
+
+    async def revoke_access(self, message: dict[str, Any]) -> None:
+        await self.close_socket(CloseCode.ACCESS_CHANGED)
