@@ -36,6 +36,47 @@ class User(UuidModel, AbstractBaseUser):
         return [site.id for site in self.sites.all()]
 
 
+class UserSession(UuidModel):
+    """One sign-in. Deleting it revokes its access tokens and refresh tokens."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    # The generation of the newest refresh token used so far. Older ones are refused.
+    generation = models.PositiveIntegerField(default=0)
+    refreshed_at = models.DateTimeField(auto_now=True)
+
+
+class CodePurpose(models.TextChoices):
+    INVITATION = "invitation"
+    PASSWORD_RESET = "password_reset"
+
+
+class OneTimeCode(UuidModel):
+    """Authorizes setting the user's password. It is also the outbox row of its e-mail."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="one_time_codes")
+    purpose = models.CharField(max_length=16, choices=CodePurpose)
+    # Null until the link is issued.
+    code_hash = models.CharField(max_length=64, unique=True, null=True)
+    expires_at = models.DateTimeField()
+    # When a worker may next try to send the e-mail. Null if there is nothing to send.
+    email_due_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "purpose"], name="one_code_per_purpose")
+        ]
+
+
+class RateLimitEntry(models.Model):
+    """One counted attempt."""
+
+    key_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [models.Index(fields=["key_hash", "expires_at"], name="rate_limit_entry_key")]
+
+
 class FeedSource(models.TextChoices):
     WMS = "wms"
     VISION = "vision"

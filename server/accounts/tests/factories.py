@@ -2,6 +2,8 @@ import factory
 
 from accounts.models import Site, User
 
+USER_PASSWORD = "factory-default-password"
+
 
 class SiteFactory(factory.django.DjangoModelFactory):
     class Meta:
@@ -19,7 +21,7 @@ class UserFactory(factory.django.DjangoModelFactory):
     email = factory.Sequence(lambda index: f"user{index}@example.com")
     display_name = factory.Sequence(lambda index: f"User {index}")
     role = "operator"
-    password = factory.django.Password("factory-default-password")
+    password = factory.django.Password(USER_PASSWORD)
 
     @factory.post_generation
     def sites(self, create, sites):

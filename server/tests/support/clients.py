@@ -1,19 +1,19 @@
-import secrets
-
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.tokens import AccessToken
 
-from accounts.hashing import hash_secret
-from accounts.models import IntegrationKey
+from accounts.services.integration_keys import create_integration_key
+from accounts.services.sessions import start_session
 
 
-def create_access_token(user):
-    return str(AccessToken.for_user(user))
+def create_access_token(user, lifetime=None):
+    """Signs user in. lifetime is a timedelta, negative for an expired token."""
+    token = AccessToken(start_session(user).access_token)
+    token.set_exp(lifetime=lifetime)
+    return str(token)
 
 
 def create_key_secret(site, source):
-    secret = secrets.token_urlsafe()
-    IntegrationKey.objects.create(site=site, source=source, key_hash=hash_secret(secret))
+    _, secret = create_integration_key(site, source)
     return secret
 
 
