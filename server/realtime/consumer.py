@@ -4,7 +4,6 @@ import asyncio
 import logging
 import time
 from contextlib import suppress
-from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
@@ -16,24 +15,18 @@ from django.db import DatabaseError
 from redis import RedisError
 
 from realtime.access import SocketAccess, get_socket_access
+from realtime.close_codes import CloseCode
 from realtime.groups import get_site_group, get_user_group
 from realtime.sequences import SequenceTracker, get_last_sequence_numbers
 
 logger = logging.getLogger(__name__)
 
 
-class CloseCode(IntEnum):
-    """4000 plus the nearest HTTP status."""
-
-    INVALID_MESSAGE = 4400
-    INVALID_TOKEN = 4401
-    ACCESS_CHANGED = 4403
-    AUTHENTICATION_TIMEOUT = 4408
-    MESSAGE_LOST = 4410
-    UNAVAILABLE = 4503
-
-
 class RealtimeConsumer(AsyncWebsocketConsumer):
+    # Both are set once is_subscribed is true.
+    encoded_token: str
+    access: SocketAccess
+
     def __init__(
         self,
         authentication_timeout_sec: float = 10,
@@ -102,38 +95,38 @@ class RealtimeConsumer(AsyncWebsocketConsumer):
         self.trackers_by_site_id = {
             site_id: SequenceTracker(number) for site_id, number in last_numbers.items()
         }
+        self.encoded_token = encoded_token
+        self.access = access
         self.is_subscribed = True
-        self.tasks += [
-            asyncio.create_task(self.enforce_token_expiry(access)),
-            asyncio.create_task(self.monitor_subscription(encoded_token, access)),
-        ]
+        self.tasks.append(asyncio.create_task(self.enforce_token_expiry()))
+        self.tasks.append(asyncio.create_task(self.monitor_subscription()))
 
     async def enforce_authentication_timeout(self) -> None:
         await asyncio.sleep(self.authentication_timeout_sec)
         if not self.is_subscribed:
             await self.close_socket(CloseCode.AUTHENTICATION_TIMEOUT)
 
-    async def enforce_token_expiry(self, access: SocketAccess) -> None:
-        await asyncio.sleep(access.expiry_timestamp - time.time())
+    async def enforce_token_expiry(self) -> None:
+        await asyncio.sleep(self.access.expiry_timestamp - time.time())
         await self.close_socket(CloseCode.INVALID_TOKEN)
 
-    async def monitor_subscription(self, encoded_token: str, access: SocketAccess) -> None:
+    async def monitor_subscription(self) -> None:
         """Compares the socket with PostgreSQL, because Redis can lose any message."""
         try:
             while not self.is_closed:
                 await asyncio.sleep(self.verification_interval_sec)
-                await self.verify_access(encoded_token, access)
-                await self.verify_delivery(access)
+                await self.verify_access()
+                await self.verify_delivery()
         except DatabaseError as error:
             logger.warning("Closing a socket because the database failed: %s", error)
             await self.close_socket(CloseCode.UNAVAILABLE)
 
-    async def verify_access(self, encoded_token: str, access: SocketAccess) -> None:
-        if await database_sync_to_async(get_socket_access)(encoded_token) != access:
+    async def verify_access(self) -> None:
+        if await database_sync_to_async(get_socket_access)(self.encoded_token) != self.access:
             await self.close_socket(CloseCode.ACCESS_CHANGED)
 
-    async def verify_delivery(self, access: SocketAccess) -> None:
-        last_numbers = await database_sync_to_async(get_last_sequence_numbers)(access.site_ids)
+    async def verify_delivery(self) -> None:
+        last_numbers = await database_sync_to_async(get_last_sequence_numbers)(self.access.site_ids)
         await asyncio.sleep(self.delivery_timeout_sec)
         for site_id, tracker in self.trackers_by_site_id.items():
             if not tracker.has_all_numbers_through(last_numbers[site_id]):
@@ -157,5 +150,5 @@ class RealtimeConsumer(AsyncWebsocketConsumer):
     async def send_pong(self, message: dict[str, Any]) -> None:
         await self.send_payload({"type": "pong"})
 
-    async def revoke_access(self, message: dict[str, Any]) -> None:
-        await self.close_socket(CloseCode.ACCESS_CHANGED)
+    async def handle_access_change(self, message: dict[str, Any]) -> None:
+        await self.verify_access()

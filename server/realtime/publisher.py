@@ -51,4 +51,4 @@ def publish_records_changed(
 
 
 def publish_access_changed(user_id: UUID, **signal_arguments: Any) -> None:
-    _send_on_commit(get_user_group(user_id), {"type": "revoke.access"})
+    _send_on_commit(get_user_group(user_id), {"type": "handle.access_change"})
