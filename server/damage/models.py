@@ -7,6 +7,8 @@ from accounts.models import Site, User
 from core.models import UuidModel
 from shipping.models import Asset, Shipment
 
+MAX_LABEL_LENGTH = 60
+
 
 class Severity(models.TextChoices):
     MINOR = "minor"
@@ -27,7 +29,7 @@ OPEN_STATUSES = [ReportStatus.SUBMITTED, ReportStatus.ACKNOWLEDGED]
 
 class DamageType(UuidModel):
     site = models.ForeignKey(Site, on_delete=models.PROTECT, db_index=False)
-    label = models.CharField(max_length=60)
+    label = models.CharField(max_length=MAX_LABEL_LENGTH)
     retired_at = models.DateTimeField(null=True)
 
     class Meta:
@@ -98,6 +100,10 @@ class DamagePhoto(UuidModel):
                 fields=["received_at"], condition=Q(thumbnail=""), name="photo_without_thumbnail"
             )
         ]
+
+    @property
+    def url(self) -> str:
+        return f"/damage-reports/{self.report_id}/photos/{self.external_id}"
 
 
 class ReportStatusChange(models.Model):

@@ -1,20 +1,13 @@
 import hashlib
-import io
 import uuid
 
 import factory
 from django.core.files.base import ContentFile
 from django.utils import timezone
-from PIL import Image
 
 from accounts.tests.factories import SiteFactory, UserFactory
 from damage.models import DamagePhoto, DamageReport, DamageType
-
-
-def create_photo_bytes(color="brown"):
-    output = io.BytesIO()
-    Image.new("RGB", (640, 480), color).save(output, "JPEG")
-    return output.getvalue()
+from tests.support.images import create_jpeg
 
 
 class DamageTypeFactory(factory.django.DjangoModelFactory):
@@ -30,7 +23,7 @@ class DamagePhotoFactory(factory.django.DjangoModelFactory):
         model = DamagePhoto
 
     class Params:
-        content = factory.LazyFunction(create_photo_bytes)
+        content = factory.LazyFunction(create_jpeg)
 
     external_id = factory.LazyAttribute(lambda photo: photo.report.photo_ids[0])
     file = factory.LazyAttribute(lambda photo: ContentFile(photo.content, "photo.jpg"))
