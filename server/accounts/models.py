@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -8,9 +9,12 @@ from django.db import models
 from core.models import UuidModel
 from core.permissions import Role
 
+MAX_NAME_LENGTH = 100
+MAX_PASSWORD_LENGTH = 128
+
 
 class Site(UuidModel):
-    name = models.CharField(max_length=100, unique=True)
+    name = models.CharField(max_length=MAX_NAME_LENGTH, unique=True)
     timezone = models.CharField(max_length=64)
 
     @property
@@ -21,7 +25,7 @@ class Site(UuidModel):
 class User(UuidModel, AbstractBaseUser):
     # Stored in lower case, without outer spaces.
     email = models.EmailField(unique=True)
-    display_name = models.CharField(max_length=100)
+    display_name = models.CharField(max_length=MAX_NAME_LENGTH)
     role = models.CharField(max_length=16, choices=Role)
     sites = models.ManyToManyField(Site, related_name="users")
     is_active = models.BooleanField(default=True)
@@ -34,6 +38,10 @@ class User(UuidModel, AbstractBaseUser):
     @cached_property
     def site_ids(self) -> list[UUID]:
         return [site.id for site in self.sites.all()]
+
+    def set_sites(self, site_ids: Iterable[UUID]) -> None:
+        self.site_ids = sorted(set(site_ids))
+        self.sites.set(Site.objects.filter(id__in=self.site_ids))
 
 
 class UserSession(UuidModel):

@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-MAX_PASSWORD_LENGTH = 128
+from accounts.models import MAX_PASSWORD_LENGTH
 
 
 class NormalizedEmailField(serializers.EmailField):

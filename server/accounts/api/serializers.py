@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from accounts.api.fields import NormalizedEmailField, PasswordField
+from accounts.models import MAX_NAME_LENGTH
 from core.permissions import Role
 from core.serializers import CamelCaseSerializer, SiteQuerySerializer
 
@@ -61,7 +62,7 @@ class UserQuerySerializer(SiteQuerySerializer):
 
 class UserInvitationSerializer(CamelCaseSerializer):
     email = NormalizedEmailField()
-    display_name = serializers.CharField(max_length=100)
+    display_name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     role = serializers.ChoiceField(Role.choices)
     site_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_SITES_PER_USER
@@ -70,7 +71,7 @@ class UserInvitationSerializer(CamelCaseSerializer):
 
 class UserUpdateSerializer(CamelCaseSerializer):
     email = NormalizedEmailField(required=False, help_text="Must equal the current address.")
-    display_name = serializers.CharField(required=False, max_length=100)
+    display_name = serializers.CharField(required=False, max_length=MAX_NAME_LENGTH)
     role = serializers.ChoiceField(Role.choices, required=False)
     site_ids = serializers.ListField(
         child=serializers.UUIDField(),

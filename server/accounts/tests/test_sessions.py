@@ -5,7 +5,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 
 from accounts.authentication import authenticate_access_token
 from accounts.models import User
-from accounts.tests.auth_requests import get_me, post_login, post_logout, post_refresh
+from accounts.tests.api_requests import get_me, post_login, post_logout, post_refresh
 from accounts.tests.factories import USER_PASSWORD, SiteFactory, UserFactory
 from tests.support.clients import create_access_token, create_bearer_client, create_user_client
 
