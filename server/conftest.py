@@ -2,6 +2,7 @@ import pytest
 from django.core.cache import cache
 
 from accounts.tests.factories import SiteFactory, UserFactory
+from shipping.tests.feed import Feed
 from tests.support.clients import create_key_client, create_user_client
 
 
@@ -59,3 +60,8 @@ def wms_client(site):
 @pytest.fixture
 def vision_client(site):
     return create_key_client(site, "vision")
+
+
+@pytest.fixture
+def feed(site):
+    return Feed(site)

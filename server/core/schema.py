@@ -1,6 +1,7 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from rest_framework.mixins import ListModelMixin
 
 from core.serializers import ErrorSerializer
 
@@ -11,7 +12,7 @@ class DocktallySchema(AutoSchema):
     view: Any
 
     def is_list_operation(self) -> bool:
-        return self.method == "GET" and hasattr(self.view, "query_serializer_class")
+        return self.method == "GET" and isinstance(self.view, ListModelMixin)
 
     def get_response_serializers(self) -> Any:
         if self.is_list_operation():

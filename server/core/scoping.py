@@ -4,7 +4,7 @@ from functools import cached_property
 from typing import Any, Protocol, cast, final
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from rest_framework.exceptions import NotFound
 from rest_framework.generics import GenericAPIView
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -27,6 +27,7 @@ class SiteScopedView(GenericAPIView):
     permission_classes = [IsAuthenticated]
     read_roles: frozenset[Role] = ALL_ROLES
     write_roles: frozenset[Role] = frozenset()
+    query_serializer_class: type[SiteQuerySerializer] = SiteQuerySerializer
     lookup_field = "id"
     # The ORM path from the queryset's model to its site.
     site_lookup = "site"
@@ -37,8 +38,18 @@ class SiteScopedView(GenericAPIView):
         if cast(SiteMember, request.user).role not in allowed_roles:
             self.permission_denied(request, "Your role does not allow this action.")
 
+    @cached_property
+    def query(self) -> dict[str, Any]:
+        """The validated query parameters. An empty parameter counts as omitted."""
+        parameters = {name: value for name, value in self.request.query_params.items() if value}
+        return validate_input(self.query_serializer_class, parameters)
+
     def get_site_ids(self) -> list[UUID]:
-        return cast(SiteMember, self.request.user).site_ids
+        """Returns the user's sites, or the one of them that the siteId parameter names."""
+        if "site_id" not in self.query:
+            return cast(SiteMember, self.request.user).site_ids
+        self.check_site_access(self.query["site_id"])
+        return [self.query["site_id"]]
 
     def check_site_access(self, site_id: UUID) -> None:
         if site_id not in cast(SiteMember, self.request.user).site_ids:
@@ -55,21 +66,15 @@ class SiteScopedDetailView(RetrieveModelMixin, SiteScopedView):
 
 
 class SiteScopedListView(ListModelMixin, SiteScopedView):
-    query_serializer_class: type[SiteQuerySerializer] = SiteQuerySerializer
     # Non-null fields or annotations that together are unique; "-" means descending.
     ordering: tuple[str, ...]
 
-    @cached_property
-    def query(self) -> dict[str, Any]:
-        """The validated query parameters. An empty parameter counts as omitted."""
-        parameters = {name: value for name, value in self.request.query_params.items() if value}
-        return validate_input(self.query_serializer_class, parameters)
-
-    def get_site_ids(self) -> list[UUID]:
-        if "site_id" not in self.query:
-            return super().get_site_ids()
-        self.check_site_access(self.query["site_id"])
-        return [self.query["site_id"]]
+    def get_parent_id(self, model: type[Model]) -> UUID:
+        """Returns the id in a nested list's path, or raises NotFound if it is out of scope."""
+        parent_id = self.kwargs["id"]
+        if not model._default_manager.filter(id=parent_id, site__in=self.get_site_ids()).exists():
+            raise NotFound
+        return parent_id
 
     def get_ordering(self) -> tuple[str, ...]:
         return self.ordering

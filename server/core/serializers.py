@@ -44,8 +44,10 @@ class ErrorSerializer(serializers.Serializer):
         }
 
 
-def validate_input(serializer_class: type[serializers.Serializer], data: Any) -> dict[str, Any]:
+def validate_input(
+    serializer_class: type[serializers.Serializer], data: Any, **context: Any
+) -> dict[str, Any]:
     """Returns data as validated by serializer_class, or raises ValidationError."""
-    serializer = serializer_class(data=data)
+    serializer = serializer_class(data=data, context=context)
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data

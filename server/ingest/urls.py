@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ingest.views import AssetBatchView, EventBatchView, HeartbeatView, ShipmentBatchView
+
+urlpatterns = [
+    path("shipments", ShipmentBatchView.as_view()),
+    path("assets", AssetBatchView.as_view()),
+    path("events", EventBatchView.as_view()),
+    path("heartbeats", HeartbeatView.as_view()),
+]

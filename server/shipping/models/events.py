@@ -53,3 +53,16 @@ class AssetEvent(UuidModel):
                 fields=["site", "dock_key", "at"], condition=~Q(dock_key=""), name="event_dock"
             ),
         ]
+
+    @property
+    def pallet_marker_code(self) -> str:
+        """The asset's marker, or for a pending event the code by which the sender named it."""
+        return self.asset.marker_code if self.asset else self.lookup_key
+
+    @property
+    def frame_url(self) -> str | None:
+        return self.frame.media_url if self.frame else None
+
+    @property
+    def frame_thumb_url(self) -> str | None:
+        return self.frame.thumb_url if self.frame else None

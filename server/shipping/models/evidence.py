@@ -64,6 +64,10 @@ class LoadEvidence(UuidModel):
         ]
 
     @property
+    def is_pending(self) -> bool:
+        return self.event_id is None and self.shipment_id is None
+
+    @property
     def media_url(self) -> str:
         return f"/evidence/{self.id}/media"
 

@@ -1,3 +1,6 @@
+from copy import copy
+from functools import cached_property
+
 from django.db import models
 
 from accounts.models import Site, User
@@ -31,6 +34,22 @@ class ManifestEntry(UuidModel):
     # The asset's movement_status and location as this shipment left them, or null before dispatch.
     dispatched_outcome = models.JSONField(null=True)
 
+    @property
+    def is_loaded(self) -> bool:
+        return self.load_event_id is not None
+
+    @cached_property
+    def listed_asset(self) -> Asset:
+        """A read-only copy of the asset as this shipment shows it: current, or as dispatched."""
+        asset = copy(self.asset)
+        asset.shipment = self.shipment
+        for name, value in {
+            **(self.dispatched_data or {}),
+            **(self.dispatched_outcome or {}),
+        }.items():
+            setattr(asset, name, value)
+        return asset
+
 
 class LoadFault(UuidModel):
     """A wrong_truck or unknown_marker load, as it concerns one shipment."""
@@ -42,6 +61,8 @@ class LoadFault(UuidModel):
     listing_shipment = models.ForeignKey(
         Shipment, on_delete=models.PROTECT, null=True, related_name="+", db_index=False
     )
+    # True where the pallet is on this shipment's truck, false where it is on another truck.
+    is_aboard = models.BooleanField()
 
     class Meta:
         abstract = True
@@ -55,8 +76,6 @@ class LoadDiscrepancy(LoadFault):
     """Derived. It exists while the fault lasts, and stays if the shipment is dispatched with it."""
 
     shipment = models.ForeignKey(Shipment, on_delete=models.PROTECT, related_name="discrepancies")
-    # True where the pallet is on this shipment's truck, false where it is on another truck.
-    is_aboard = models.BooleanField()
     is_dismissed = models.BooleanField(default=False)
 
 

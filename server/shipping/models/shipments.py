@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
@@ -65,6 +67,18 @@ class Shipment(UuidModel):
                 name="shipment_search",
             ),
         ]
+
+    @property
+    def status_times(self) -> dict[str, datetime]:
+        return {step["status"]: datetime.fromisoformat(step["at"]) for step in self.status_history}
+
+    @property
+    def cancelled_at(self) -> datetime | None:
+        return self.closed_at if self.status == ShipmentStatus.CANCELLED else None
+
+    @property
+    def dispatched_at(self) -> datetime | None:
+        return None if self.status == ShipmentStatus.CANCELLED else self.closed_at
 
 
 class ShipmentRecord(UuidModel):

@@ -1,0 +1,74 @@
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.exceptions import NotFound
+
+from core.scoping import SiteScopedDetailView, SiteScopedListView
+from core.serializers import SiteQuerySerializer
+from shipping.models import Asset, AssetEvent
+from shipping.rules.identifiers import MAX_MARKER_LENGTH
+from shipping.selectors.search import find_asset_by_marker, search_assets
+from shipping.serializers.records import AssetEventSerializer, AssetSerializer
+
+
+class AssetQuerySerializer(SiteQuerySerializer):
+    q = serializers.CharField(
+        required=False,
+        allow_blank=True,
+        max_length=MAX_MARKER_LENGTH,
+        help_text="Part of a WMS id, marker code or SKU.",
+    )
+    wms_id = serializers.CharField(
+        required=False, max_length=MAX_MARKER_LENGTH, help_text="A whole WMS id."
+    )
+
+
+@extend_schema(operation_id="listAssets")
+class AssetListView(SiteScopedListView):
+    """Lists assets, the most recently updated first."""
+
+    queryset = Asset.objects.select_related("shipment")
+    serializer_class = AssetSerializer
+    query_serializer_class = AssetQuerySerializer
+    ordering = ("-updated_at", "-id")
+
+    def filter_queryset(self, assets: QuerySet) -> QuerySet:
+        if self.query.get("q"):
+            assets = search_assets(assets, self.query["q"])
+        if "wms_id" in self.query:
+            assets = assets.filter(wms_id=self.query["wms_id"])
+        return assets
+
+
+@extend_schema(operation_id="getAsset")
+class AssetDetailView(SiteScopedDetailView):
+    """Returns one asset."""
+
+    queryset = Asset.objects.select_related("shipment")
+    serializer_class = AssetSerializer
+
+
+@extend_schema(operation_id="getAssetByMarker", parameters=[SiteQuerySerializer])
+class AssetByMarkerView(SiteScopedDetailView):
+    """Returns the newest holder of a marker, matched exactly or else by its normalized form."""
+
+    queryset = Asset.objects.select_related("shipment")
+    serializer_class = AssetSerializer
+
+    def get_object(self) -> Asset:
+        asset = find_asset_by_marker(self.get_queryset(), self.kwargs["code"])
+        if asset is None:
+            raise NotFound("Marker not registered")
+        return asset
+
+
+@extend_schema(operation_id="listAssetEvents")
+class AssetEventListView(SiteScopedListView):
+    """Lists an asset's events, the newest first."""
+
+    queryset = AssetEvent.objects.select_related("frame")
+    serializer_class = AssetEventSerializer
+    ordering = ("-at", "-is_derived", "-external_id", "-source")
+
+    def filter_queryset(self, events: QuerySet) -> QuerySet:
+        return events.filter(asset=self.get_parent_id(Asset))

@@ -1,0 +1,1 @@
+"""Reads stored messages, applies shipping.rules and saves the state. Start at pipeline.py."""

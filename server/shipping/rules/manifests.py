@@ -1,0 +1,69 @@
+"""An asset is on one open shipment at a time, and a closed shipment's manifest is final."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID, uuid5
+
+from shipping.models import Asset, ManifestEntry, ShipmentRecord
+from shipping.rules.times import MAX_TIME
+
+
+def get_manifest_order(record: ShipmentRecord) -> tuple[datetime, datetime, str]:
+    """Among records with one time, a shipment that closes first lists the asset first."""
+    return record.at, record.shipment.closed_at or MAX_TIME, record.content_hash
+
+
+def get_entry_order(entry: ManifestEntry) -> tuple[datetime, datetime]:
+    return entry.started_at, entry.ended_at or entry.shipment.closed_at or MAX_TIME
+
+
+def derive_manifest_entries(
+    asset: Asset, manifest_records: Iterable[ShipmentRecord], listing_record_ids: set[UUID]
+) -> list[ManifestEntry]:
+    """Returns the asset's entries in time order.
+
+    manifest_records holds every manifest of each shipment that ever listed the asset, and
+    listing_record_ids names those that include it.
+    """
+    entries: list[ManifestEntry] = []
+    for record in sorted(manifest_records, key=get_manifest_order):
+        if record.at > (record.shipment.closed_at or MAX_TIME):
+            continue
+        current = entries[-1] if entries and entries[-1].ended_at is None else None
+        is_listed = record.id in listing_record_ids
+
+        if current and current.shipment_id == record.shipment_id:
+            if not is_listed:
+                current.ended_at = record.at
+        elif is_listed:
+            if current and record.at < (current.shipment.closed_at or MAX_TIME):
+                current.ended_at = record.at
+            entries.append(
+                ManifestEntry(
+                    id=uuid5(record.id, str(asset.id)),
+                    site_id=asset.site_id,
+                    shipment=record.shipment,
+                    asset_id=asset.id,
+                    started_at=record.at,
+                )
+            )
+    return entries
+
+
+def get_remaining_entries(entries: list[ManifestEntry], at: datetime) -> list[ManifestEntry]:
+    """Returns the entry in force at `at`, if there is one, and those that follow."""
+    return [
+        entry
+        for entry in entries
+        if at < (entry.ended_at or MAX_TIME) and at <= (entry.shipment.closed_at or MAX_TIME)
+    ]
+
+
+def find_listing_entry(entries: list[ManifestEntry], at: datetime) -> ManifestEntry | None:
+    """Returns the entry in force at `at`. That of a cancelled shipment lasts until the next."""
+    started_entries = [entry for entry in entries if entry.started_at <= at]
+    if not started_entries:
+        return None
+    entry = started_entries[-1]
+    has_ended = entry.ended_at is not None and entry.ended_at <= at
+    return None if has_ended or (entry.shipment.dispatched_at or MAX_TIME) < at else entry
