@@ -1,6 +1,6 @@
 from django.urls import path, re_path
 
-from shipping.api import assets, load_check, shipments
+from shipping.api import assets, evidence_media, load_check, shipments
 
 urlpatterns = [
     path("shipments", shipments.ShipmentListView.as_view()),
@@ -15,6 +15,8 @@ urlpatterns = [
     path("shipments/<uuid:id>/dock", load_check.DockView.as_view()),
     path("shipments/<uuid:id>/load-check", load_check.LoadCheckView.as_view()),
     path("shipments/<uuid:id>/load-check/dismissals", load_check.DismissalView.as_view()),
+    path("evidence/<uuid:id>/media", evidence_media.EvidenceMediaView.as_view()),
+    path("evidence/<uuid:id>/thumbnail", evidence_media.EvidenceThumbnailView.as_view()),
     path("open-shipments", shipments.OpenShipmentListView.as_view()),
     path("load-alerts", load_check.LoadAlertListView.as_view()),
     path("feed-status", load_check.FeedStatusListView.as_view()),

@@ -1,5 +1,5 @@
 from django.db.models import QuerySet
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 
@@ -23,7 +23,7 @@ class AssetQuerySerializer(SiteQuerySerializer):
     )
 
 
-@extend_schema(operation_id="listAssets")
+@extend_schema_view(get=extend_schema(operation_id="listAssets"))
 class AssetListView(SiteScopedListView):
     """Lists assets, the most recently updated first."""
 
@@ -40,7 +40,7 @@ class AssetListView(SiteScopedListView):
         return assets
 
 
-@extend_schema(operation_id="getAsset")
+@extend_schema_view(get=extend_schema(operation_id="getAsset"))
 class AssetDetailView(SiteScopedDetailView):
     """Returns one asset."""
 
@@ -48,7 +48,9 @@ class AssetDetailView(SiteScopedDetailView):
     serializer_class = AssetSerializer
 
 
-@extend_schema(operation_id="getAssetByMarker", parameters=[SiteQuerySerializer])
+@extend_schema_view(
+    get=extend_schema(operation_id="getAssetByMarker", parameters=[SiteQuerySerializer])
+)
 class AssetByMarkerView(SiteScopedDetailView):
     """Returns the newest holder of a marker, matched exactly or else by its normalized form."""
 
@@ -62,7 +64,7 @@ class AssetByMarkerView(SiteScopedDetailView):
         return asset
 
 
-@extend_schema(operation_id="listAssetEvents")
+@extend_schema_view(get=extend_schema(operation_id="listAssetEvents"))
 class AssetEventListView(SiteScopedListView):
     """Lists an asset's events, the newest first."""
 

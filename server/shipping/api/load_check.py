@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db.models import F
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -78,7 +78,7 @@ class DismissalView(SiteScopedView):
         return Response(LoadCheckSerializer(get_load_check(shipment)).data, status=201)
 
 
-@extend_schema(operation_id="listLoadAlerts")
+@extend_schema_view(get=extend_schema(operation_id="listLoadAlerts"))
 class LoadAlertListView(SiteScopedListView):
     """Lists the undismissed wrong-truck and unknown-marker loads of open shipments."""
 
@@ -87,7 +87,7 @@ class LoadAlertListView(SiteScopedListView):
     ordering = ("-at", "-id")
 
 
-@extend_schema(operation_id="listFeedStatuses")
+@extend_schema_view(get=extend_schema(operation_id="listFeedStatuses"))
 class FeedStatusListView(SiteScopedListView):
     """Lists when the WMS and each camera last sent data."""
 

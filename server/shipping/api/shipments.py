@@ -1,5 +1,5 @@
 from django.db.models import Prefetch, QuerySet
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import serializers
 
 from core.scoping import SiteScopedDetailView, SiteScopedListView
@@ -31,7 +31,7 @@ class ShipmentQuerySerializer(SiteQuerySerializer):
     date_to = serializers.DateField(required=False, help_text="The latest shippingDate.")
 
 
-@extend_schema(operation_id="listShipments")
+@extend_schema_view(get=extend_schema(operation_id="listShipments"))
 class ShipmentListView(SiteScopedListView):
     """Lists shipments, the most recently updated first."""
 
@@ -58,7 +58,7 @@ class ShipmentListView(SiteScopedListView):
         return shipments
 
 
-@extend_schema(operation_id="getShipment")
+@extend_schema_view(get=extend_schema(operation_id="getShipment"))
 class ShipmentDetailView(SiteScopedDetailView):
     """Returns one shipment."""
 
@@ -66,7 +66,7 @@ class ShipmentDetailView(SiteScopedDetailView):
     serializer_class = ShipmentSerializer
 
 
-@extend_schema(operation_id="listOpenShipments")
+@extend_schema_view(get=extend_schema(operation_id="listOpenShipments"))
 class OpenShipmentListView(SiteScopedListView):
     """Lists the shipments that are neither dispatched nor cancelled, each with its assets."""
 
@@ -78,7 +78,7 @@ class OpenShipmentListView(SiteScopedListView):
     ordering = ("-number", "-id")
 
 
-@extend_schema(operation_id="listShipmentAssets")
+@extend_schema_view(get=extend_schema(operation_id="listShipmentAssets"))
 class ShipmentAssetListView(SiteScopedListView):
     """Lists a shipment's manifest by WMS id."""
 
@@ -90,7 +90,7 @@ class ShipmentAssetListView(SiteScopedListView):
         return entries.filter(shipment=self.get_parent_id(Shipment))
 
 
-@extend_schema(operation_id="listShipmentEvidence")
+@extend_schema_view(get=extend_schema(operation_id="listShipmentEvidence"))
 class ShipmentEvidenceListView(SiteScopedListView):
     """Lists the clips and stills of a shipment's loading, the oldest first."""
 

@@ -17,18 +17,22 @@ from shipping.rules.records import derive_asset_data
 from shipping.rules.times import MIN_TIME
 
 
+def get_shipment_record_ids(records: list[AssetRecord]) -> set[UUID]:
+    return {record.shipment_record_id for record in records if record.shipment_record_id}
+
+
 class ManifestIndex:
     """Every manifest of the shipments that asset_records belong to."""
 
     def __init__(self, asset_records: list[AssetRecord]) -> None:
-        record_ids = {record.shipment_record_id for record in asset_records}
+        record_ids = get_shipment_record_ids(asset_records)
         shipment_ids = ShipmentRecord.objects.filter(id__in=record_ids).values("shipment_id")
         manifests = ShipmentRecord.objects.filter(shipment__in=shipment_ids, has_manifest=True)
         self.manifests = manifests.defer("content").prefetch_related("shipment").in_bulk()
         self.manifests_by_shipment = group_rows(self.manifests.values(), "shipment_id")
 
     def derive_entries(self, asset: Asset, records: list[AssetRecord]) -> list[ManifestEntry]:
-        listing_ids = {record.shipment_record_id for record in records if record.shipment_record_id}
+        listing_ids = get_shipment_record_ids(records)
         shipment_ids = {self.manifests[record_id].shipment_id for record_id in listing_ids}
         manifests = [
             manifest

@@ -1,5 +1,6 @@
 """Derives what a pallet's events mean for the pallet and for each shipment that lists it."""
 
+from datetime import datetime
 from itertools import zip_longest
 from uuid import UUID, uuid5
 
@@ -39,13 +40,11 @@ def set_entry_load(
 
 
 def build_dispatch_events(
-    entry: ManifestEntry, next_entry: ManifestEntry | None
+    entry: ManifestEntry, next_entry: ManifestEntry | None, dispatched_at: datetime
 ) -> list[AssetEvent]:
     """Returns the events that a shipment's dispatch and delivery add to a pallet on its truck."""
     shipment = entry.shipment
-    events = [
-        AssetEvent(type=EventType.DISPATCHED, at=shipment.closed_at, location=IN_TRANSIT_LOCATION)
-    ]
+    events = [AssetEvent(type=EventType.DISPATCHED, at=dispatched_at, location=IN_TRANSIT_LOCATION)]
     delivered_at = shipment.status_times.get(ShipmentStatus.DELIVERED)
     # A pallet that another shipment listed before the delivery has come back to the site.
     if delivered_at and (next_entry is None or delivered_at <= next_entry.started_at):
@@ -83,7 +82,7 @@ def apply_asset_events(
 
         outcome_at = dispatched_at
         if entry.load_event_id:
-            derived_events += build_dispatch_events(entry, next_entry)
+            derived_events += build_dispatch_events(entry, next_entry, dispatched_at)
             outcome_at = derived_events[-1].at
             states = replay_events([*events, *derived_events])
         outcome = get_state_at(states, outcome_at)

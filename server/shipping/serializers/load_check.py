@@ -5,12 +5,15 @@ from rest_framework import serializers
 from accounts.models import FeedSource
 from core.serializers import CamelCaseSerializer
 from shipping.models import LoadDiscrepancy
-from shipping.rules.statuses import DiscrepancyType, WarningType
+from shipping.rules.statuses import DiscrepancyType, ShipmentStatus, WarningType
 
 
-class TruckShipmentSerializer(serializers.Serializer):
+class TruckShipmentSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     number = serializers.CharField()
+    status = serializers.ChoiceField(ShipmentStatus.values)
+    expected_asset_count = serializers.IntegerField()
+    loaded_asset_count = serializers.IntegerField()
 
 
 class DiscrepancySerializer(CamelCaseSerializer):

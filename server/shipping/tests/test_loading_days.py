@@ -1,0 +1,31 @@
+from random import Random
+
+import pytest
+
+from shipping.models import LoadDiscrepancy
+from shipping.tests.delivery import deliver_messages, shuffle_and_repeat
+from shipping.tests.loading_day import LoadingDay
+
+
+def simulate_day(site, seed, has_mistakes):
+    random = Random(seed)
+    day = LoadingDay(random)
+    day.run_actions(action_count=90, has_mistakes=has_mistakes)
+    deliver_messages(site, shuffle_and_repeat(day.messages, random))
+    return day
+
+
+@pytest.mark.parametrize("seed", range(20))
+def test_truck_is_ready_only_with_exactly_its_own_pallets_aboard(site, get_check, seed):
+    day = simulate_day(site, seed, has_mistakes=True)
+
+    assert [get_check(shipment.number)["isReady"] for shipment in day.shipments] == [
+        day.is_ready(shipment) for shipment in day.shipments
+    ]
+
+
+@pytest.mark.parametrize("seed", range(8))
+def test_day_without_mistakes_raises_no_alarm(site, seed):
+    simulate_day(site, seed, has_mistakes=False)
+
+    assert LoadDiscrepancy.objects.count() == 0
