@@ -1,3 +1,4 @@
+import math
 from io import BytesIO
 from typing import IO
 
@@ -15,11 +16,11 @@ def decode_jpeg(file: IO[bytes], min_edge_px: int) -> Image.Image:
     try:
         image = Image.open(file, formats=["JPEG"])
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise ValidationError(f"The image is larger than {MAX_MEGAPIXELS} megapixels.")
+            raise Image.DecompressionBombError
         image.draft("RGB", (min_edge_px, min_edge_px))
         return ImageOps.exif_transpose(image)
-    except ValidationError:
-        raise
+    except Image.DecompressionBombError as error:
+        raise ValidationError(f"The image is larger than {MAX_MEGAPIXELS} megapixels.") from error
     except Exception as error:
         # Pillow has no common exception for corrupt data: bad EXIF even raises IndexError.
         raise ValidationError("The file is not a complete JPEG image.") from error
@@ -33,13 +34,14 @@ def validate_jpeg(file: IO[bytes]) -> None:
 
 
 def encode_thumbnail(image: Image.Image, max_edge_px: int = THUMBNAIL_EDGE_PX) -> ContentFile:
-    thumbnail = image.convert("RGB")
-    thumbnail.thumbnail((max_edge_px, max_edge_px))
+    # Image.thumbnail can round the short edge down to 0 pixels.
+    long_edge_px = max(*image.size, max_edge_px)
+    width, height = (math.ceil(edge_px * max_edge_px / long_edge_px) for edge_px in image.size)
     output = BytesIO()
-    thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+    image.convert("RGB").resize((width, height)).save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return ContentFile(output.getvalue())
 
 
 def create_thumbnail(file: IO[bytes], max_edge_px: int = THUMBNAIL_EDGE_PX) -> ContentFile:
-    """Returns an upright copy of the JPEG file, without metadata. Raises like validate_jpeg."""
+    """Returns an upright copy of the JPEG file, without EXIF data. Raises like validate_jpeg."""
     return encode_thumbnail(decode_jpeg(file, max_edge_px), max_edge_px)

@@ -38,6 +38,12 @@ def test_small_image_is_not_enlarged():
     assert get_image_size(thumbnail.read()) == (64, 48)
 
 
+def test_thumbnail_of_a_very_wide_image_is_one_pixel_high():
+    thumbnail = create_thumbnail(BytesIO(create_jpeg(size=(60_000, 20))))
+
+    assert get_image_size(thumbnail.read()) == (480, 1)
+
+
 @pytest.mark.parametrize("mode", ["L", "CMYK"])
 def test_thumbnail_of_another_color_mode_is_rgb(mode):
     thumbnail = create_thumbnail(BytesIO(encode_image(mode, (64, 48), "JPEG")))

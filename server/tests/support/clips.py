@@ -22,7 +22,7 @@ def write_silence(container, stream, duration_sec):
 def create_clip(
     duration_sec=2,
     codec="libx264",
-    has_faststart=True,
+    movflags="+faststart",
     size=(160, 120),
     pixel_format="yuv420p",
     audio_codec=None,
@@ -35,11 +35,10 @@ def create_clip(
 
     with tempfile.TemporaryDirectory() as directory:
         path = Path(directory, "clip.mp4")
-        options = {"movflags": "+faststart"} if has_faststart else {}
-        with av.open(path, "w", container_options=options) as container:
+        with av.open(path, "w", container_options={"movflags": movflags}) as container:
             video = container.add_stream(codec, FRAME_RATE, CODEC_OPTIONS.get(codec))
-            video.width, video.height = image.size
-            video.pix_fmt = pixel_format
+            video.codec_context.width, video.codec_context.height = image.size
+            video.codec_context.pix_fmt = pixel_format
             video.set_display_rotation(rotation_degrees)
             if audio_codec:
                 audio = container.add_stream(audio_codec, SAMPLE_RATE, layout="mono")
