@@ -4,4 +4,9 @@ from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = get_asgi_application()
+django_application = get_asgi_application()
+
+# This module imports models, so Django must be set up first.
+from config.routing import create_protocol_router  # noqa: E402
+
+application = create_protocol_router(django_application)

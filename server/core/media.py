@@ -3,14 +3,13 @@
 import hashlib
 import re
 from collections.abc import Iterator
-from typing import cast
 
 from django.db.models.fields.files import FieldFile
 from django.http import HttpResponseBase, JsonResponse
 from django.utils.cache import get_conditional_response
 from rest_framework.request import Request
 
-from core.storage.base import MediaStorage
+from core.storage.base import get_media_storage
 from core.streaming import ChunkedResponse
 
 RANGE_PATTERN = re.compile(
@@ -20,8 +19,8 @@ RANGE_PATTERN = re.compile(
 
 def read_chunks(field_file: FieldFile, byte_range: range | None = None) -> Iterator[bytes]:
     """Yields byte_range of the stored file, by default all of it, in constant memory."""
-    storage = cast(MediaStorage, field_file.storage)
-    yield from storage.read_range(str(field_file.name), byte_range or range(field_file.size))
+    byte_range = byte_range or range(field_file.size)
+    yield from get_media_storage().read_range(str(field_file.name), byte_range)
 
 
 def parse_range_header(header: str, file_size: int) -> range | None:

@@ -1,5 +1,7 @@
 import os
+import tempfile
 from collections.abc import Iterator
+from pathlib import Path
 from typing import IO, Any
 
 from django.core.files.storage import FileSystemStorage
@@ -20,3 +22,8 @@ class LocalMediaStorage(FileSystemStorage, MediaStorage):
             file.seek(byte_range.start)
             for offset in byte_range[::CHUNK_SIZE_BYTES]:
                 yield file.read(min(CHUNK_SIZE_BYTES, byte_range.stop - offset))
+
+    def check_access(self) -> None:
+        Path(self.location).mkdir(parents=True, exist_ok=True)
+        with tempfile.TemporaryFile(dir=self.location) as file:
+            file.write(b"\0")

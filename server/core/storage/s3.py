@@ -32,3 +32,6 @@ class S3MediaStorage(S3Storage, MediaStorage):
         response = self.bucket.Object(name).get(Range=f"bytes={byte_range[0]}-{byte_range[-1]}")
         with closing(response["Body"]) as body:
             yield from body.iter_chunks(CHUNK_SIZE_BYTES)
+
+    def check_access(self) -> None:
+        self.bucket.meta.client.head_bucket(Bucket=self.bucket_name)
