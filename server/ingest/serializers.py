@@ -42,7 +42,7 @@ class ShipmentInputSerializer(CamelCaseSerializer):
     destination = serializers.CharField(max_length=300, required=False)
     truck_plate = OptionalTextField(max_length=50)
     carrier = OptionalTextField()
-    order_reference = OptionalTextField()
+    order_reference = OptionalTextField(max_length=2000)
     seal_number = OptionalTextField()
     status = serializers.ChoiceField(ShipmentStatus.values, required=False)
     dock = OptionalTextField(max_length=MAX_DOCK_LENGTH)
