@@ -39,7 +39,7 @@ def find_incomplete_dimensions(pallet: RowGroup, header: Header) -> Iterator[Fau
 
 
 def find_dispatch_conflicts(manifest: Manifest, header: Header) -> Iterator[Fault]:
-    dispatched_at = manifest.shipment.values.get("dispatchedAt")
+    dispatched_at = manifest.dispatched_at
     if dispatched_at is None:
         return
     status = manifest.shipment.values.get("status")
@@ -68,7 +68,7 @@ def find_shared_pallets(manifests: list[Manifest], header: Header) -> Iterator[F
         if shipment.values.get("status") == ShipmentStatus.CANCELLED:
             continue
         for pallet in manifest.pallets:
-            listing = pallet.key, shipment.values.get("dispatchedAt")
+            listing = pallet.key, manifest.dispatched_at
             first_shipment_key = first_shipment_keys.setdefault(listing, shipment.key)
             if first_shipment_key != shipment.key:
                 yield Fault(

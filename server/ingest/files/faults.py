@@ -24,7 +24,7 @@ class Fault:
 
 class FileRejectedError(Exception):
     def __init__(self, faults: Iterable[Fault]) -> None:
-        self.faults = sorted(faults, key=lambda fault: fault.row_number or 0)
+        self.faults = sorted(dict.fromkeys(faults), key=lambda fault: fault.row_number or 0)
         count_text = "1 fault" if len(self.faults) == 1 else f"{len(self.faults):,} faults"
         super().__init__(f"Nothing was imported: the file has {count_text}.")
 

@@ -61,6 +61,10 @@ class Header:
         """Orders candidate rows: the most likely header has the highest score."""
         return self.has_key_fields, len(self.column_by_field), len(self.columns)
 
+    @property
+    def ignored_headings(self) -> list[str]:
+        return [column.heading for column in self.columns if column.field_name is None]
+
     def get_columns(self, field_names: Iterable[str]) -> list[Column]:
         """Returns the columns of those field_names that the file has."""
         return [self.column_by_field[name] for name in field_names if name in self.column_by_field]

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 
 from ingest.files.fields import PALLET_HEADINGS, SHIPMENT_HEADINGS
@@ -41,6 +42,14 @@ class Manifest:
     shipment: RowGroup
     pallets: list[RowGroup]
 
+    @property
+    def row_count(self) -> int:
+        return len(self.shipment.rows)
+
+    @property
+    def dispatched_at(self) -> datetime | None:
+        return self.shipment.values.get("dispatchedAt")
+
 
 def merge_values(rows: list[PalletRow], field_names: Iterable[str]) -> dict[str, Any]:
     merged_values = {}
@@ -51,7 +60,9 @@ def merge_values(rows: list[PalletRow], field_names: Iterable[str]) -> dict[str,
     return merged_values
 
 
-def group_rows(rows: list[PalletRow], key_field: str, field_names: Iterable[str]) -> list[RowGroup]:
+def build_groups(
+    rows: list[PalletRow], key_field: str, field_names: Iterable[str]
+) -> list[RowGroup]:
     rows_by_key = defaultdict(list)
     for row in rows:
         rows_by_key[row.values[key_field]].append(row)
@@ -63,6 +74,6 @@ def group_rows(rows: list[PalletRow], key_field: str, field_names: Iterable[str]
 
 def build_manifests(rows: list[PalletRow], header: Header) -> list[Manifest]:
     return [
-        Manifest(shipment, group_rows(shipment.rows, header.pallet_key_field, PALLET_HEADINGS))
-        for shipment in group_rows(rows, header.shipment_key_field, SHIPMENT_HEADINGS)
+        Manifest(shipment, build_groups(shipment.rows, header.pallet_key_field, PALLET_HEADINGS))
+        for shipment in build_groups(rows, header.shipment_key_field, SHIPMENT_HEADINGS)
     ]

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from itertools import islice
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from ingest.files.contradictions import find_contradictions
@@ -22,7 +23,7 @@ class WmsExport:
 
     @property
     def row_count(self) -> int:
-        return sum(len(manifest.shipment.rows) for manifest in self.manifests)
+        return sum(manifest.row_count for manifest in self.manifests)
 
 
 def parse_export(content: bytes, zone: ZoneInfo, options: ParseOptions) -> WmsExport:
@@ -32,3 +33,13 @@ def parse_export(content: bytes, zone: ZoneInfo, options: ParseOptions) -> WmsEx
     manifests = build_manifests(parse_rows(table, zone, options), table.header)
     raise_faults(list(islice(find_contradictions(manifests, table.header), MAX_FAULT_COUNT)))
     return WmsExport(table.header, manifests)
+
+
+def parse_upload(upload: dict[str, Any], zone: ZoneInfo) -> WmsExport:
+    """upload is the validated data of FileImportSerializer."""
+    options = ParseOptions(
+        column_mapping=upload.get("column_mapping", {}),
+        date_order=upload.get("date_order"),
+        decimal_separator=upload.get("decimal_separator"),
+    )
+    return parse_export(upload["file"].read(), zone, options)
