@@ -79,8 +79,8 @@ def draw_pallet(canvas: Canvas, box: Box, rng: np.random.Generator) -> None:
         canvas.fill_box((x, bottom + 0.02, x + 0.13, deck - 0.025), scale_color(WOOD, 0.82))
 
     color = CARTON_COLORS[rng.integers(len(CARTON_COLORS))]
-    xs = np.linspace(left, right, 4)
-    ys = np.linspace(deck, top, max(2, round((top - deck) / 0.3)) + 1)
+    xs = np.linspace(left, right, 4).tolist()
+    ys = np.linspace(deck, top, max(2, round((top - deck) / 0.3)) + 1).tolist()
     for row, column in np.ndindex(len(ys) - 1, len(xs) - 1):
         carton = xs[column], ys[row], xs[column + 1], ys[row + 1]
         draw_carton(canvas, carton, scale_color(color, rng.uniform(0.92, 1.06)), rng)

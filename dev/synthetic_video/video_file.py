@@ -41,7 +41,7 @@ def encode_frames(
             ),
         )
         for image in images:
-            planes = cv2.cvtColor(image, cv2.COLOR_BGR2YUV_I420)
+            planes: np.ndarray = cv2.cvtColor(image, cv2.COLOR_BGR2YUV_I420)
             x, y = rng.integers(0, NOISE_OFFSET_COUNT, 2)
             luma = planes[:height]
             cv2.add(luma, noise[y : y + height, x : x + width], luma, dtype=cv2.CV_8U)

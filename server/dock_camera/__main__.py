@@ -1,0 +1,5 @@
+import sys
+
+from dock_camera.cli import main
+
+sys.exit(main(sys.argv[1:]))

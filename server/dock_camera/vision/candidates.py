@@ -1,0 +1,91 @@
+"""Finds the few regions of a frame that are worth passing to the barcode decoder.
+
+A 2D symbol has strong gradients in every direction over its whole area. Edges and linear barcodes
+have none along one direction, and a line of text is too thin.
+"""
+
+import heapq
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import reduce
+
+import cv2
+import numpy as np
+
+from dock_camera.vision.frames import Pyramid, Region, crop_square, halve_image
+
+# Each reduction factor responds to modules of about 1 to 3 times that many pixels.
+SEARCH_FACTORS = (2, 4, 8)
+CELL_SIZE = 4
+MAX_RADIUS_CELL_COUNT = 16
+MIN_TEXTURE_SCORE = 8
+MIN_RELATIVE_SCORE = 0.4
+MIN_MOTION_LEVEL = 3
+
+
+@dataclass(frozen=True, eq=False)
+class Candidate(Region):
+    score: float
+
+
+def compute_texture_map(image: np.ndarray) -> np.ndarray:
+    """Returns a score for each cell of CELL_SIZE by CELL_SIZE pixels."""
+    height, width = image.shape[0] // 2, image.shape[1] // 2
+    blocks = image[: height * 2, : width * 2].reshape(height, 2, width, 2)
+    top_left, top_right = cv2.split(blocks[:, 0])
+    bottom_left, bottom_right = cv2.split(blocks[:, 1])
+    neighbor_pairs = [
+        (top_left, top_right),
+        (top_left, bottom_left),
+        (top_left, bottom_right),
+        (top_right, bottom_left),
+    ]
+    gradients = [cv2.blur(halve_image(cv2.absdiff(*pair)), (2, 2)) for pair in neighbor_pairs]
+    weakest, strongest = reduce(cv2.min, gradients), reduce(cv2.max, gradients)
+    # Bars that lie between two of the four directions have some gradient along both.
+    isotropic = cv2.addWeighted(weakest, 5, strongest, -1, 0)
+    return cv2.blur(cv2.erode(isotropic, np.ones((3, 3), np.uint8)), (4, 4), anchor=(1, 1))
+
+
+def compute_motion_mask(image: np.ndarray, previous_image: np.ndarray) -> np.ndarray:
+    return cv2.blur(cv2.absdiff(image, previous_image), (5, 5)) >= MIN_MOTION_LEVEL
+
+
+def has_motion(pyramid: Pyramid, previous: Pyramid) -> bool:
+    return bool(compute_motion_mask(pyramid.images[16], previous.images[16]).any())
+
+
+def find_peaks(scores: np.ndarray, cell_size: int) -> Iterator[Candidate]:
+    """Yields the regions of scores, strongest first, and clears each in scores."""
+    while True:
+        _, score, _, peak = cv2.minMaxLoc(scores)
+        if score < MIN_TEXTURE_SCORE:
+            return
+        window, origin = crop_square(scores, np.array(peak), MAX_RADIUS_CELL_COUNT)
+        *_, (x, y, width, height) = cv2.floodFill(
+            window, None, (peak - origin).tolist(), 0, score / 2, 0, cv2.FLOODFILL_FIXED_RANGE
+        )
+        center = origin + np.array([x + width / 2, y + height / 2])
+        # Erosion removed about one cell from each side.
+        cell_count = max(width, height) + 2
+        region, _ = crop_square(scores, center, cell_count / 2 + 1)
+        region[:] = 0
+        yield Candidate(center * cell_size, cell_count * cell_size, score)
+
+
+def find_candidates(pyramid: Pyramid, previous: Pyramid | None = None) -> Iterator[Candidate]:
+    """Yields candidates by descending score. With previous, only those that moved since."""
+    peak_iterators = []
+    for factor in SEARCH_FACTORS:
+        cell_size = factor * CELL_SIZE
+        scores = compute_texture_map(pyramid.images[factor])
+        if previous:
+            scores *= compute_motion_mask(pyramid.images[cell_size], previous.images[cell_size])
+        peak_iterators.append(find_peaks(scores, cell_size))
+
+    best_score = 0.0
+    for candidate in heapq.merge(*peak_iterators, key=lambda peak: -peak.score):
+        best_score = max(best_score, candidate.score)
+        if candidate.score < best_score * MIN_RELATIVE_SCORE:
+            return
+        yield candidate

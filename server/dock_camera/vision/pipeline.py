@@ -1,0 +1,56 @@
+"""Runs the whole analysis: decoded frames in, door line crossings out."""
+
+import math
+import re
+from collections.abc import Iterable, Iterator
+
+import av
+
+from dock_camera.vision.crossings import Crossing, CrossingDetector, Position
+from dock_camera.vision.door_line import DoorLine
+from dock_camera.vision.frames import TimedFrame, get_luma_image
+from dock_camera.vision.stills import StillSelector
+from dock_camera.vision.tracker import MarkerTracker
+
+# Frames that follow sooner are skipped, so a high frame rate costs only its decoding.
+MIN_FRAME_INTERVAL_SEC = 0.07
+
+
+class Pipeline:
+    def __init__(self, marker_pattern: re.Pattern[str], door_line: DoorLine) -> None:
+        self.door_line = door_line
+        self.tracker = MarkerTracker(marker_pattern, door_line.truck_direction)
+        self.detector = CrossingDetector()
+        self.stills = StillSelector()
+        self.analyzed_time_sec = -math.inf
+
+    def process_frame(self, frame: av.VideoFrame, time_sec: float) -> list[Crossing]:
+        if time_sec - self.analyzed_time_sec < MIN_FRAME_INTERVAL_SEC:
+            return []
+        luma = get_luma_image(frame)
+        if self.analyzed_time_sec == -math.inf:
+            self.door_line.validate_frame_size(width=luma.shape[1], height=luma.shape[0])
+        self.stills.remove_expired(self.analyzed_time_sec)
+        self.analyzed_time_sec = time_sec
+
+        for observation in self.tracker.process_image(luma, time_sec):
+            code, region = observation.marker_code, observation.region
+            distance = self.door_line.get_distance(region.center) / region.size
+            position = Position(observation.time_sec, distance, observation.is_decoded)
+            self.detector.add_position(code, position)
+            if observation.time_sec == time_sec:
+                self.stills.add_frame(code, position, frame)
+        return self.detector.collect_crossings(time_sec)
+
+    def flush_crossings(self) -> list[Crossing]:
+        """Returns the crossings that await confirmation when the video ends."""
+        return self.detector.collect_crossings(math.inf)
+
+    def get_still(self, crossing: Crossing) -> av.VideoFrame:
+        """Returns the best frame of a crossing that was just returned."""
+        return self.stills.get_frame(crossing.marker_code)
+
+    def find_crossings(self, frames: Iterable[TimedFrame]) -> Iterator[Crossing]:
+        for frame, time_sec in frames:
+            yield from self.process_frame(frame, time_sec)
+        yield from self.flush_crossings()

@@ -1,0 +1,154 @@
+"""Turns frames into the positions of pallet markers over time.
+
+One successful decode identifies a marker. Template matching supplies its position in the frames
+before and after, so a marker need not be readable on both sides of the door line.
+"""
+
+import math
+import re
+from collections import deque
+from dataclasses import dataclass, field
+
+import numpy as np
+
+from dock_camera.vision.candidates import find_candidates, has_motion
+from dock_camera.vision.frames import Pyramid, Region, build_pyramid
+from dock_camera.vision.symbols import Symbol, SymbolReader, decode_region
+from dock_camera.vision.track import Track
+
+SEARCH_INTERVAL_SEC = 0.15
+HISTORY_SEC = 4
+MAX_LOST_SEC = 0.7
+# A tracked marker is decoded again after moving this many marker sizes, or after this time.
+REDECODE_DISTANCE = 2
+REDECODE_INTERVAL_SEC = 3
+
+
+@dataclass(frozen=True)
+class Observation:
+    marker_code: str
+    time_sec: float
+    region: Region
+
+    @property
+    def is_decoded(self) -> bool:
+        return isinstance(self.region, Symbol)
+
+
+@dataclass(frozen=True)
+class AnalyzedFrame:
+    pyramid: Pyramid
+    regions_by_code: dict[str, Region] = field(default_factory=dict)
+
+    def advance_track(self, track: Track, adjacent: Pyramid) -> bool:
+        """Moves track to this frame, from the side of adjacent. Returns whether it was found."""
+        center = track.find_center(self.pyramid, track.time_sec == adjacent.time_sec)
+        if center is None or any(
+            region.contains(center) for region in self.regions_by_code.values()
+        ):
+            return False
+        track.move_to(center, self.pyramid.time_sec)
+        return True
+
+    def is_track_lost(self, track: Track) -> bool:
+        """Whether to stop looking for a track that was not found in this frame.
+
+        A stationary marker that disappears is behind something, whose own marker may resemble it.
+        """
+        return not track.is_moving or abs(self.pyramid.time_sec - track.time_sec) > MAX_LOST_SEC
+
+
+class MarkerTracker:
+    def __init__(self, marker_pattern: re.Pattern[str], travel_direction: np.ndarray) -> None:
+        self.marker_pattern = marker_pattern
+        self.reader = SymbolReader(travel_direction)
+        self.tracks: dict[str, Track] = {}
+        self.history: deque[AnalyzedFrame] = deque()
+        self.searched_pyramid: Pyramid | None = None
+
+    def process_image(self, luma: np.ndarray, time_sec: float) -> list[Observation]:
+        """Returns new observations, in time order for each marker. Some precede time_sec."""
+        frame = AnalyzedFrame(build_pyramid(luma, time_sec))
+        self.advance_tracks(frame)
+
+        observations = []
+        for symbol in self.redecode_markers(luma, frame) + self.search_symbols(luma, frame):
+            if self.marker_pattern.fullmatch(symbol.text):
+                observations += self.start_track(symbol, frame)
+        observations += [
+            Observation(code, time_sec, region) for code, region in frame.regions_by_code.items()
+        ]
+
+        self.history.append(frame)
+        while self.history[0].pyramid.time_sec < time_sec - HISTORY_SEC:
+            self.history.popleft()
+        return observations
+
+    def advance_tracks(self, frame: AnalyzedFrame) -> None:
+        # Moving markers claim their positions first: they pass in front of stationary ones.
+        for code, track in sorted(self.tracks.items(), key=lambda item: not item[1].is_moving):
+            if frame.advance_track(track, self.history[-1].pyramid):
+                frame.regions_by_code[code] = track.region
+            elif frame.is_track_lost(track):
+                del self.tracks[code]
+
+    def redecode_markers(self, luma: np.ndarray, frame: AnalyzedFrame) -> list[Symbol]:
+        """Confirms the identity of tracked markers, and renews their templates."""
+        symbols = []
+        for code, region in frame.regions_by_code.items():
+            track = self.tracks[code]
+            distance = math.dist(region.center, track.decoded_marker.center) / region.size
+            age_sec = frame.pyramid.time_sec - track.decoded_pyramid.time_sec
+            is_due = distance >= REDECODE_DISTANCE or age_sec >= REDECODE_INTERVAL_SEC
+            if is_due and (symbol := decode_region(luma, region)):
+                symbols.append(symbol)
+        return symbols
+
+    def search_symbols(self, luma: np.ndarray, frame: AnalyzedFrame) -> list[Symbol]:
+        pyramid, previous = frame.pyramid, self.searched_pyramid
+        if previous and pyramid.time_sec - previous.time_sec < SEARCH_INTERVAL_SEC:
+            return []
+        self.searched_pyramid = pyramid
+        if previous and not has_motion(pyramid, previous):
+            return []
+        candidates = find_candidates(pyramid, previous)
+        return self.reader.read_symbols(luma, candidates, frame.regions_by_code.values())
+
+    def start_track(self, symbol: Symbol, frame: AnalyzedFrame) -> list[Observation]:
+        """Starts or renews the track of symbol. Returns its earlier, unreported positions."""
+        code = symbol.text
+        tracked_region = frame.regions_by_code.get(code)
+        if tracked_region and not tracked_region.contains(symbol.center):
+            # A second label of the same pallet.
+            return []
+
+        for other_code, region in list(frame.regions_by_code.items()):
+            if other_code != code and region.contains(symbol.center):
+                # That track had drifted onto this marker.
+                del frame.regions_by_code[other_code], self.tracks[other_code]
+        frame.regions_by_code[code] = symbol
+
+        if tracked_region:
+            self.tracks[code] = Track(symbol, frame.pyramid, self.tracks[code].velocity)
+            return []
+        observations = self.track_backward(symbol, frame.pyramid)
+        velocity = None
+        if observations:
+            elapsed_sec = frame.pyramid.time_sec - observations[-1].time_sec
+            velocity = (symbol.center - observations[-1].region.center) / elapsed_sec
+        self.tracks[code] = Track(symbol, frame.pyramid, velocity)
+        return observations
+
+    def track_backward(self, symbol: Symbol, pyramid: Pyramid) -> list[Observation]:
+        track = Track(symbol, pyramid, velocity=None)
+        observations = []
+        adjacent = pyramid
+        for frame in reversed(self.history):
+            if symbol.text in frame.regions_by_code:
+                break
+            if frame.advance_track(track, adjacent):
+                observations.append(Observation(symbol.text, track.time_sec, track.region))
+            elif frame.is_track_lost(track):
+                break
+            adjacent = frame.pyramid
+        return observations[::-1]
