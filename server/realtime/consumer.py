@@ -11,6 +11,7 @@ import orjson
 from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from channels.layers import channel_layers
 from django.db import DatabaseError
 from redis import RedisError
 
@@ -44,14 +45,17 @@ class RealtimeConsumer(AsyncWebsocketConsumer):
         self.tasks: list[asyncio.Task[None]] = []
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        # Channels skips disconnect() after an exception, so the cleanup is here.
         try:
+            # channels_redis leaks a queue for each channel that it fails to subscribe.
+            # During an outage, this send fails before the base method creates one.
+            await channel_layers[self.channel_layer_alias].group_send("probe", {})
             await super().__call__(scope, receive, send)
         except RedisError as error:
             logger.warning("Closing a socket because the channel layer failed: %s", error)
             if not self.is_closed:
                 await send({"type": "websocket.close", "code": CloseCode.UNAVAILABLE.value})
         finally:
+            # Channels skips disconnect() after an exception, so the cleanup is here.
             for task in self.tasks:
                 task.cancel()
             for group in self.joined_groups:

@@ -13,6 +13,9 @@ from realtime.groups import get_site_group, get_user_group
 from realtime.sender import GroupSender
 from realtime.sequences import allocate_sequence_number
 
+# An import can change 50,000 assets, whose ids would be 2 MB for every phone.
+MAX_ID_COUNT = 1000
+
 _sender = GroupSender()
 
 
@@ -46,8 +49,15 @@ def publish_records_changed(
         "assetIds": sorted(map(str, asset_ids)),
         "damageReportIds": sorted(map(str, damage_report_ids)),
     }
-    if any(changed_ids.values()):
-        publish_to_site(site_id, {"type": "records_changed", "siteId": str(site_id), **changed_ids})
+    if not any(changed_ids.values()):
+        return
+
+    payload: dict[str, Any] = {"type": "records_changed", "siteId": str(site_id)}
+    for field_name, ids in changed_ids.items():
+        payload[field_name] = ids[:MAX_ID_COUNT]
+        if len(ids) > MAX_ID_COUNT:
+            payload["isTruncated"] = True
+    publish_to_site(site_id, payload)
 
 
 def publish_access_changed(user_id: UUID, **signal_arguments: Any) -> None:

@@ -11,7 +11,7 @@ from django.db import transaction
 from accounts.signals import send_access_changed
 from realtime.close_codes import CloseCode
 from realtime.consumer import RealtimeConsumer
-from realtime.publisher import publish_records_changed, publish_to_site
+from realtime.publisher import MAX_ID_COUNT, publish_records_changed, publish_to_site
 from realtime.routing import websocket_urlpatterns
 from realtime.sequences import allocate_sequence_number
 from tests.support.clients import create_access_token
@@ -77,6 +77,16 @@ async def test_changed_records_reach_a_user_of_the_site(subscribe_user, operator
         "assetIds": [],
         "damageReportIds": [],
     }
+
+
+async def test_large_change_is_truncated_and_marked(subscribe_user, operator, site):
+    socket = await subscribe_user(operator)
+    asset_ids = [uuid4() for _ in range(MAX_ID_COUNT + 1)]
+
+    await run_sync(publish_records_changed, site.id, asset_ids=asset_ids)
+
+    message = await socket.receive_json_from(TIMEOUT_SEC)
+    assert (len(message["assetIds"]), message["isTruncated"]) == (MAX_ID_COUNT, True)
 
 
 async def test_user_with_two_sites_receives_from_both(subscribe_user, operator, site, other_site):
