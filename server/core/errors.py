@@ -51,6 +51,9 @@ def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(error, Http404):
         error = exceptions.NotFound()
+    elif isinstance(error, RecursionError):
+        # The JSON parser accepts 1,024 levels, which is more than a field's str(value) does.
+        error = exceptions.ParseError("The JSON is nested too deeply.")
     elif isinstance(error, DjangoValidationError):
         error = exceptions.ValidationError(as_serializer_error(error))
 

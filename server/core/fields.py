@@ -8,6 +8,7 @@ from rest_framework import serializers
 
 MAX_CLOCK_LEAD = timedelta(minutes=10)
 MIN_YEAR = 2000
+MAX_YEAR = 2999
 
 
 class IdentifierField(serializers.CharField):
@@ -41,16 +42,20 @@ class SiteDateTimeField(serializers.DateTimeField):
         "invalid": "Must be an ISO 8601 time, such as 2027-01-08T06:14:09Z.",
         "make_aware": "A clock change makes this time ambiguous in {timezone}. Add a UTC offset.",
         "future": "{value} is more than 10 minutes in the future. Check the clock and time zone.",
-        "past": f"{{value}} is before the year {MIN_YEAR}. Check the clock.",
+        "year": f"{{value}} is outside the years {MIN_YEAR} to {MAX_YEAR}. Check the clock.",
     }
 
     def default_timezone(self) -> tzinfo:
         return self.context["site"].zone_info
 
+    def enforce_timezone(self, value: datetime) -> datetime:
+        # Outside these years, converting between time zones could overflow.
+        if not MIN_YEAR <= value.year <= MAX_YEAR:
+            self.fail("year", value=value.isoformat())
+        return super().enforce_timezone(value)
+
     def to_internal_value(self, value: Any) -> datetime:
         time = super().to_internal_value(value)
-        if time.year < MIN_YEAR:
-            self.fail("past", value=value)
         if time > timezone.now() + MAX_CLOCK_LEAD:
             self.fail("future", value=value)
         return time.astimezone(UTC)
