@@ -1,0 +1,55 @@
+import { StyleSheet, Text, View } from "react-native";
+
+import SplitRow from "@/components/SplitRow";
+import StatusTag from "@/components/StatusTag";
+import { colors, radii, spacing, textStyles } from "@/designTokens";
+import { getStatusLabel } from "@/domain/statuses";
+import { joinDetails } from "@/domain/text";
+import { getInitials, getSharedSites, getUserStatus } from "@/domain/users";
+import { useSession } from "@/hooks/useSession";
+
+export default function UserSummary({ user }) {
+  const { user: admin } = useSession();
+  const status = getUserStatus(user);
+  const isActive = status === "active";
+  const shownSites = admin.sites.length > 1 ? getSharedSites(admin, user.siteIds) : [];
+
+  return (
+    <View style={styles.summary}>
+      <View aria-hidden style={[styles.avatar, isActive && styles.activeAvatar]}>
+        <Text allowFontScaling={false} style={[styles.initials, isActive && styles.activeInitials]}>
+          {getInitials(user.displayName)}
+        </Text>
+      </View>
+      <View style={styles.text}>
+        <SplitRow>
+          <Text style={styles.name}>
+            {user.id === admin.id ? `${user.displayName} (you)` : user.displayName}
+          </Text>
+          {!isActive && <StatusTag status={status} />}
+        </SplitRow>
+        <Text style={textStyles.secondary}>{user.email}</Text>
+        <Text style={textStyles.caption}>
+          {joinDetails(getStatusLabel(user.role), ...shownSites.map((site) => site.name))}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  avatar: {
+    width: 44,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.control,
+    backgroundColor: colors.inset,
+  },
+  activeAvatar: { backgroundColor: colors.primary },
+  initials: { ...textStyles.bodyStrong, color: colors.textSecondary },
+  activeInitials: { color: colors.onPrimary },
+  text: { flex: 1, gap: 2 },
+  name: { ...textStyles.bodyStrong, flexShrink: 1 },
+});
