@@ -1,0 +1,19 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/designTokens";
+
+/** Puts its children at opposite ends of a line, and wraps them when large text does not fit. */
+export default function SplitRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+});
