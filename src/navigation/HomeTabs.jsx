@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "@/components/Icon";
 import { colors, spacing } from "@/designTokens";
+import { useStoppedJobCount } from "@/hooks/useUploadQueue";
 import { TAB_SCREENS } from "@/navigation/screens";
 
 const TAB_BAR_HEIGHT = 62;
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator();
 
 export default function HomeTabs() {
   const insets = useSafeAreaInsets();
+  const stoppedJobCount = useStoppedJobCount();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -29,6 +31,7 @@ export default function HomeTabs() {
           name={name}
           component={component}
           options={{
+            tabBarBadge: name === "Profile" && stoppedJobCount > 0 ? stoppedJobCount : undefined,
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
