@@ -1,0 +1,119 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildAssetEvent, buildShipment, getPastInstant } from "../../dev/fakeApi/recordBuilders";
+import { disconnectSocket, publishChanges } from "../../dev/testing/liveUpdates";
+import { listRequests, pressTab } from "../../dev/testing/queries";
+import { renderApp } from "../../dev/testing/renderApp";
+
+async function renderShipmentList() {
+  const app = await renderApp();
+  await screen.findByText("SH-1042");
+  return app;
+}
+
+function addShipment({ fakeApi: { records } }) {
+  const shipment = buildShipment({ siteId: records.sites[0].id, number: "SH-5000" });
+  records.shipments.push(shipment);
+  return shipment;
+}
+
+it("adds a new shipment to the list", async () => {
+  const app = await renderShipmentList();
+
+  await publishChanges(app, { shipments: [addShipment(app)] });
+
+  expect(await screen.findByText("SH-5000")).toBeOnTheScreen();
+});
+
+it("adds a new event to an open timeline", async () => {
+  const app = await renderApp();
+  const { assets, assetEvents } = app.fakeApi.records;
+  await app.navigate("AssetDetail", { assetId: assets[0].id, tab: "timeline" });
+  await screen.findByText(/Inbound 1/);
+
+  assetEvents.push(buildAssetEvent({ asset: assets[0], type: "moved", location: "Rack 99" }));
+  await publishChanges(app, { assets: [assets[0]] });
+
+  expect(await screen.findByText(/Rack 99/)).toBeOnTheScreen();
+});
+
+it("updates a report in the damage list", async () => {
+  const app = await renderApp();
+  const [report] = app.fakeApi.records.damageReports;
+  await pressTab(app, "Damage");
+  await screen.findAllByText(new RegExp(report.wmsId));
+
+  report.wmsId = "LPN9999";
+  await publishChanges(app, { damageReports: [report] });
+
+  expect(await screen.findByText(/LPN9999/)).toBeOnTheScreen();
+});
+
+it("refetches once for a burst of messages", async () => {
+  const app = await renderShipmentList();
+  const shipments = [addShipment(app)];
+  app.fakeApi.requests.length = 0;
+
+  await publishChanges(app, { shipments, messageCount: 30 });
+  await screen.findByText("SH-5000");
+
+  expect(listRequests(app, "/shipments")).toHaveLength(1);
+});
+
+it("refetches the screen after a message whose ids were truncated", async () => {
+  const app = await renderShipmentList();
+  addShipment(app);
+
+  await publishChanges(app, { isTruncated: true });
+
+  expect(await screen.findByText("SH-5000")).toBeOnTheScreen();
+});
+
+it("keeps the order of a scrolled list while its rows change", async () => {
+  const app = await renderShipmentList();
+  const lastShipment = app.fakeApi.records.shipments[2];
+  await app.user.scrollTo(screen.getByLabelText("Shipment list"), { y: 100 });
+
+  Object.assign(lastShipment, { destination: "Oslo", updatedAt: getPastInstant(0) });
+  await publishChanges(app, { shipments: [lastShipment] });
+  await screen.findByText(/Oslo/);
+
+  expect(screen.getAllByText(/^SH-\d+$/).at(-1)).toHaveTextContent(lastShipment.number);
+});
+
+it("catches up with changes that it missed while disconnected", async () => {
+  const app = await renderShipmentList();
+  addShipment(app);
+
+  await disconnectSocket(app);
+
+  expect(await screen.findByText("SH-5000")).toBeOnTheScreen();
+});
+
+it("closes the socket in the background", async () => {
+  const app = await renderShipmentList();
+  const { subscribedSockets } = app.fakeApi.socketServer;
+  expect(subscribedSockets.size).toBe(1);
+
+  await app.setForeground(false);
+
+  expect(subscribedSockets.size).toBe(0);
+});
+
+it("reports a lasting interruption in the connection banner", async () => {
+  const app = await renderShipmentList();
+
+  app.fakeApi.switches.isSocketRefused = true;
+  await disconnectSocket(app);
+
+  expect(await screen.findByText(/Live updates paused/)).toBeOnTheScreen();
+});
+
+it("signs out a user who is deactivated while connected", async () => {
+  const app = await renderShipmentList();
+
+  for (const user of app.fakeApi.records.users) user.active = false;
+  await disconnectSocket(app);
+
+  expect(await screen.findByLabelText("E-mail")).toBeOnTheScreen();
+});

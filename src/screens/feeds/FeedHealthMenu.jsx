@@ -1,0 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
+
+import MenuGroup from "@/components/MenuGroup";
+import MenuRow from "@/components/MenuRow";
+
+export default function FeedHealthMenu() {
+  const navigation = useNavigation();
+  return (
+    <MenuGroup title="Site feeds">
+      <MenuRow
+        icon="pulse-outline"
+        label="Feed health"
+        detail="When the WMS and each camera last sent data"
+        onPress={() => navigation.navigate("FeedHealth")}
+      />
+    </MenuGroup>
+  );
+}

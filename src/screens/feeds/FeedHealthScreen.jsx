@@ -1,0 +1,25 @@
+import RecordList from "@/components/RecordList";
+import Screen from "@/components/Screen";
+import { useFeedStatuses } from "@/hooks/useFeedStatuses";
+import { useSession } from "@/hooks/useSession";
+import FeedStatusRow from "@/screens/feeds/FeedStatusRow";
+
+const EMPTY_MESSAGE = {
+  icon: "pulse-outline",
+  title: "No data received yet",
+  message: "The WMS and each dock camera appear here once they connect.",
+};
+
+function renderFeed({ item }) {
+  return <FeedStatusRow feed={item} />;
+}
+
+export default function FeedHealthScreen() {
+  const { site } = useSession();
+  const query = useFeedStatuses(site.id);
+  return (
+    <Screen>
+      <RecordList query={query} renderItem={renderFeed} empty={EMPTY_MESSAGE} />
+    </Screen>
+  );
+}
