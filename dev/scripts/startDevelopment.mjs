@@ -1,9 +1,8 @@
 // `npm run dev`: starts the server, the feed simulator and Expo. Arguments go to `expo start`.
 import { spawn } from "node:child_process";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import credentials from "../credentials.json" with { type: "json" };
 import { isPortOpen, waitUntilPortOpen } from "./ports.mjs";
 import {
   checkPythonPackages,
@@ -17,6 +16,7 @@ import {
 
 const SERVER_PORT = 8000;
 const EXPO_PORT = 8081;
+const CREDENTIALS_PATH = path.join(DEV_DIRECTORY, "credentials.json");
 const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, ".env");
 const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, "node_modules/expo/bin/cli");
 
@@ -43,7 +43,7 @@ function startPythonProcess(commandLine) {
 }
 
 function printInstructions() {
-  const [user] = credentials.users;
+  const [user] = JSON.parse(readFileSync(CREDENTIALS_PATH, "utf8")).users;
   console.log(`
   Docktally is running. Ctrl-C stops it.
 

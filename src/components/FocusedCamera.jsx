@@ -1,0 +1,51 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import StateMessage from "@/components/StateMessage";
+import { colors } from "@/designTokens";
+import { useDevice } from "@/hooks/useDependencies";
+
+/**
+ * The back camera, mounted only while its screen is focused: on Android, unmounting one camera view
+ * stops every other. `children` lie over the preview; other props go to expo-camera's CameraView.
+ */
+export default function FocusedCamera({ style, ...previewProps }) {
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.frame, style]}>{isFocused && <CameraPreview {...previewProps} />}</View>
+  );
+}
+
+function CameraPreview({ children, ...cameraProps }) {
+  const { camera } = useDevice();
+  const [hasMountFailed, setHasMountFailed] = useState(false);
+
+  if (hasMountFailed) {
+    return (
+      <View style={styles.failure}>
+        <StateMessage
+          icon="camera-outline"
+          title="The camera didn't start"
+          message="Close any other app that is using it."
+          action={{ label: "Try again", onPress: () => setHasMountFailed(false) }}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <camera.CameraView
+        style={StyleSheet.absoluteFill}
+        onMountError={() => setHasMountFailed(true)}
+        {...cameraProps}
+      />
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", backgroundColor: colors.primary },
+  failure: { flex: 1, backgroundColor: colors.background },
+});
