@@ -5,6 +5,8 @@ const { getLaunchOptions } = require("./e2e/support/chromium");
 module.exports = defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/serveApp.js",
+  // Node loads these ES modules itself; Playwright would compile them to CommonJS.
+  build: { external: ["**/*.mjs"] },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   workers: 1,
