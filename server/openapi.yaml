@@ -1600,10 +1600,6 @@ components:
   schemas:
     Asset:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -1687,10 +1683,6 @@ components:
       - assets
     AssetEvent:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -1765,10 +1757,6 @@ components:
       - type
     AssetInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         wmsId:
           type: string
@@ -1827,10 +1815,6 @@ components:
       - updated
     CurrentUser:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -1875,10 +1859,6 @@ components:
       - sites
     DamagePhoto:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -1890,10 +1870,6 @@ components:
       - sha256
     DamageReport:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -1992,10 +1968,6 @@ components:
       - wmsId
     DamageReportHistory:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         status:
           enum:
@@ -2019,10 +1991,6 @@ components:
       - userName
     DamageType:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2087,10 +2055,6 @@ components:
       - w
     Discrepancy:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2156,10 +2120,6 @@ components:
       - wmsId
     DismissalInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         discrepancyId:
           type: string
@@ -2174,10 +2134,6 @@ components:
       - note
     DismissedDiscrepancy:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2253,10 +2209,6 @@ components:
       - wmsId
     DockInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         dock:
           type: string
@@ -2296,10 +2248,6 @@ components:
       - events
     EventInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         eventId:
           type: string
@@ -2369,10 +2317,6 @@ components:
       - status
     EvidenceUploadRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         evidenceId:
           type: string
@@ -2413,10 +2357,6 @@ components:
       - kind
     FeedStatus:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2489,10 +2429,6 @@ components:
       - row
     FileImportRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         file:
           type: string
@@ -2533,10 +2469,6 @@ components:
       - status
     HeartbeatRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         dock:
           type: string
@@ -2549,10 +2481,6 @@ components:
       - isStreaming
     ImportReport:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         dryRun:
           type: boolean
@@ -2595,10 +2523,6 @@ components:
       - status
     LoadAlert:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         discrepancyId:
           type: string
@@ -2681,10 +2605,6 @@ components:
       - warnings
     LoadEvidence:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2761,10 +2681,6 @@ components:
       - thumbUrl
     LoadWarning:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         type:
           enum:
@@ -2794,10 +2710,6 @@ components:
       - wmsId
     LoginRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         email:
           type: string
@@ -2813,10 +2725,6 @@ components:
       - password
     NewDamagePhotoRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         photoId:
           type: string
@@ -2830,10 +2738,6 @@ components:
       - photoId
     NewDamageReportRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -2882,10 +2786,6 @@ components:
       - wmsId
     NewDamageTypeRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         siteId:
           type: string
@@ -2899,10 +2799,6 @@ components:
       - siteId
     OpenShipment:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -3142,10 +3038,6 @@ components:
           nullable: true
     PasswordChangeRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         currentPassword:
           type: string
@@ -3160,10 +3052,6 @@ components:
       - newPassword
     PasswordResetRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         email:
           type: string
@@ -3174,10 +3062,6 @@ components:
       - email
     PatchedDamageReportStatusRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         status:
           enum:
@@ -3191,10 +3075,6 @@ components:
           maxLength: 500
     PatchedDamageTypeChangeRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         label:
           type: string
@@ -3204,10 +3084,6 @@ components:
           type: boolean
     PatchedUserUpdateRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         email:
           type: string
@@ -3238,10 +3114,6 @@ components:
           type: boolean
     RefreshTokenRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         refreshToken:
           type: string
@@ -3250,10 +3122,6 @@ components:
       - refreshToken
     ServerTime:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         serverTime:
           type: string
@@ -3262,10 +3130,6 @@ components:
       - serverTime
     Shipment:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -3373,10 +3237,8 @@ components:
         shipmentId:
           type: string
           format: uuid
-          nullable: true
         shipmentNumber:
           type: string
-          nullable: true
         sku:
           type: string
         quantity:
@@ -3464,10 +3326,6 @@ components:
       - shipments
     ShipmentInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         wmsShipmentId:
           type: string
@@ -3530,10 +3388,6 @@ components:
       - wmsShipmentId
     Site:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -3568,10 +3422,6 @@ components:
       - status
     StockInputRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         wmsId:
           type: string
@@ -3611,10 +3461,6 @@ components:
       - wmsId
     TokenPair:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         accessToken:
           type: string
@@ -3625,10 +3471,6 @@ components:
       - refreshToken
     TruckShipment:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -3658,10 +3500,6 @@ components:
       - status
     User:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         id:
           type: string
@@ -3701,10 +3539,6 @@ components:
       - siteIds
     UserInvitationRequest:
       type: object
-      description: |-
-        Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-        Renaming the fields once is cheaper than converting every key of every response row.
       properties:
         email:
           type: string

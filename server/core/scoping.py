@@ -1,10 +1,12 @@
 """Base views whose queryset holds only the rows of the user's sites."""
 
-from functools import cached_property
+from collections.abc import Sequence
+from functools import cache, cached_property
 from typing import Any, Protocol, cast, final
 from uuid import UUID
 
 from django.db.models import Model, QuerySet
+from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import NotFound
 from rest_framework.generics import GenericAPIView
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -13,12 +15,18 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.permissions import ALL_ROLES, Role
-from core.serializers import SiteQuerySerializer, validate_input
+from core.serializers import SiteQuerySerializer
 
 
 class SiteMember(Protocol):
     role: str
     site_ids: list[UUID]
+
+
+@cache
+def get_query_serializer(serializer_class: type[SiteQuerySerializer]) -> SiteQuerySerializer:
+    """run_validation keeps no state, so one instance serves every request."""
+    return serializer_class()
 
 
 class SiteScopedView(GenericAPIView):
@@ -42,7 +50,7 @@ class SiteScopedView(GenericAPIView):
     def query(self) -> dict[str, Any]:
         """The validated query parameters. An empty parameter counts as omitted."""
         parameters = {name: value for name, value in self.request.query_params.items() if value}
-        return validate_input(self.query_serializer_class, parameters)
+        return get_query_serializer(self.query_serializer_class).run_validation(parameters)
 
     def get_site_ids(self) -> list[UUID]:
         """Returns the user's sites, or the one of them that the siteId parameter names."""
@@ -68,13 +76,15 @@ class SiteScopedDetailView(RetrieveModelMixin, SiteScopedView):
 class SiteScopedListView(ListModelMixin, SiteScopedView):
     # Non-null fields or annotations that together are unique; "-" means descending.
     ordering: tuple[str, ...]
+    # For a nested list, the model of the id in the path.
+    parent_model: type[Model] | None = None
 
-    def get_parent_id(self, model: type[Model]) -> UUID:
-        """Returns the id in a nested list's path, or raises NotFound if it is out of scope."""
-        parent_id = self.kwargs["id"]
-        if not model._default_manager.filter(id=parent_id, site__in=self.get_site_ids()).exists():
-            raise NotFound
-        return parent_id
+    def paginate_queryset(self, queryset: Any) -> Sequence[Any] | None:
+        page = super().paginate_queryset(queryset)
+        # A row proves that the parent is in scope, so only an empty page needs the query.
+        if not page and self.parent_model:
+            get_object_or_404(self.parent_model, id=self.kwargs["id"], site__in=self.get_site_ids())
+        return page
 
     def get_ordering(self) -> tuple[str, ...]:
         return self.ordering

@@ -10,12 +10,9 @@ def convert_to_camel_case(name: str) -> str:
     return first_word + "".join(word.capitalize() for word in other_words)
 
 
+# Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file. Renaming the
+# fields once is cheaper than converting every key of every response row.
 class CamelCaseSerializer(serializers.Serializer):
-    """Fields are snake_case in Python and camelCase in JSON, errors and the OpenAPI file.
-
-    Renaming the fields once is cheaper than converting every key of every response row.
-    """
-
     def get_fields(self) -> dict[str, serializers.Field]:
         renamed_fields = {}
         for name, field in super().get_fields().items():

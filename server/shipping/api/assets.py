@@ -1,4 +1,4 @@
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import serializers
 from rest_framework.exceptions import NotFound
@@ -9,6 +9,8 @@ from shipping.models import Asset, AssetEvent
 from shipping.rules.identifiers import MAX_MARKER_LENGTH
 from shipping.selectors.search import find_asset_by_marker, search_assets
 from shipping.serializers.records import AssetEventSerializer, AssetSerializer
+
+ASSETS = Asset.objects.annotate(shipment_number=F("shipment__number"))
 
 
 class AssetQuerySerializer(SiteQuerySerializer):
@@ -27,7 +29,7 @@ class AssetQuerySerializer(SiteQuerySerializer):
 class AssetListView(SiteScopedListView):
     """Lists assets, the most recently updated first."""
 
-    queryset = Asset.objects.select_related("shipment")
+    queryset = ASSETS
     serializer_class = AssetSerializer
     query_serializer_class = AssetQuerySerializer
     ordering = ("-updated_at", "-id")
@@ -44,7 +46,7 @@ class AssetListView(SiteScopedListView):
 class AssetDetailView(SiteScopedDetailView):
     """Returns one asset."""
 
-    queryset = Asset.objects.select_related("shipment")
+    queryset = ASSETS
     serializer_class = AssetSerializer
 
 
@@ -54,7 +56,7 @@ class AssetDetailView(SiteScopedDetailView):
 class AssetByMarkerView(SiteScopedDetailView):
     """Returns the newest holder of a marker, matched exactly or else by its normalized form."""
 
-    queryset = Asset.objects.select_related("shipment")
+    queryset = ASSETS
     serializer_class = AssetSerializer
 
     def get_object(self) -> Asset:
@@ -70,7 +72,8 @@ class AssetEventListView(SiteScopedListView):
 
     queryset = AssetEvent.objects.select_related("frame")
     serializer_class = AssetEventSerializer
+    parent_model = Asset
     ordering = ("-at", "-is_derived", "-external_id", "-source")
 
     def filter_queryset(self, events: QuerySet) -> QuerySet:
-        return events.filter(asset=self.get_parent_id(Asset))
+        return events.filter(asset=self.kwargs["id"])

@@ -1,4 +1,4 @@
-from django.db.models import Prefetch, QuerySet
+from django.db.models import F, Prefetch, QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import serializers
 
@@ -13,6 +13,23 @@ from shipping.serializers.records import (
     OpenShipmentSerializer,
     ShipmentAssetSerializer,
     ShipmentSerializer,
+)
+
+# Named tuples of the response's columns cost a fraction of model instances.
+SHIPMENT_ROWS = Shipment.objects.values_list(
+    *(field.source_attrs[0] for field in ShipmentSerializer().fields.values()),
+    "dock_sort_key",
+    named=True,
+)
+MANIFEST_ENTRIES = (
+    filter_manifest(ManifestEntry.objects.all())
+    .annotate(
+        shipment_number=F("shipment__number"),
+        loaded_at=F("load_event__at"),
+        load_dock=F("load_event__dock"),
+        load_source=F("load_event__source"),
+    )
+    .defer("load_periods")
 )
 
 
@@ -35,7 +52,7 @@ class ShipmentQuerySerializer(SiteQuerySerializer):
 class ShipmentListView(SiteScopedListView):
     """Lists shipments, the most recently updated first."""
 
-    queryset = Shipment.objects.all()
+    queryset = SHIPMENT_ROWS
     serializer_class = ShipmentSerializer
     query_serializer_class = ShipmentQuerySerializer
 
@@ -62,7 +79,7 @@ class ShipmentListView(SiteScopedListView):
 class ShipmentDetailView(SiteScopedDetailView):
     """Returns one shipment."""
 
-    queryset = Shipment.objects.all()
+    queryset = SHIPMENT_ROWS
     serializer_class = ShipmentSerializer
 
 
@@ -71,7 +88,7 @@ class OpenShipmentListView(SiteScopedListView):
     """Lists the shipments that are neither dispatched nor cancelled, each with its assets."""
 
     queryset = Shipment.objects.filter(closed_at=None).prefetch_related(
-        Prefetch("manifest_entries", filter_manifest(ManifestEntry.objects.all()), "manifest")
+        Prefetch("manifest_entries", MANIFEST_ENTRIES, "manifest")
     )
     serializer_class = OpenShipmentSerializer
     # A shipment's number rarely changes, so paging during a busy shift omits none.
@@ -82,12 +99,13 @@ class OpenShipmentListView(SiteScopedListView):
 class ShipmentAssetListView(SiteScopedListView):
     """Lists a shipment's manifest by WMS id."""
 
-    queryset = filter_manifest(ManifestEntry.objects.prefetch_related("shipment"))
+    queryset = MANIFEST_ENTRIES
     serializer_class = ShipmentAssetSerializer
+    parent_model = Shipment
     ordering = ("wms_id",)
 
     def filter_queryset(self, entries: QuerySet) -> QuerySet:
-        return entries.filter(shipment=self.get_parent_id(Shipment))
+        return entries.filter(shipment=self.kwargs["id"])
 
 
 @extend_schema_view(get=extend_schema(operation_id="listShipmentEvidence"))
@@ -96,7 +114,8 @@ class ShipmentEvidenceListView(SiteScopedListView):
 
     queryset = LoadEvidence.objects.select_related("event__asset")
     serializer_class = LoadEvidenceSerializer
+    parent_model = Shipment
     ordering = ("captured_at", "id")
 
     def filter_queryset(self, evidence: QuerySet) -> QuerySet:
-        return evidence.filter(shipment=self.get_parent_id(Shipment))
+        return evidence.filter(shipment=self.kwargs["id"])

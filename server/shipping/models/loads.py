@@ -40,13 +40,11 @@ class ManifestEntry(UuidModel):
 
     @cached_property
     def listed_asset(self) -> Asset:
-        """A read-only copy of the asset as this shipment shows it: current, or as dispatched."""
+        """The asset as this shipment shows it: as it is now, or a copy of it as dispatched."""
+        if self.dispatched_data is None or self.dispatched_outcome is None:
+            return self.asset
         asset = copy(self.asset)
-        asset.shipment = self.shipment
-        for name, value in {
-            **(self.dispatched_data or {}),
-            **(self.dispatched_outcome or {}),
-        }.items():
+        for name, value in {**self.dispatched_data, **self.dispatched_outcome}.items():
             setattr(asset, name, value)
         return asset
 

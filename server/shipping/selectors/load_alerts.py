@@ -13,6 +13,6 @@ def filter_load_alerts(discrepancies: QuerySet[LoadDiscrepancy]) -> QuerySet[Loa
         | Q(is_aboard=OuterRef("is_aboard"), id__lt=OuterRef("id")),
         event=OuterRef("event"),
     )
-    return discrepancies.filter(IS_OPEN, ~Exists(preferred_rows)).select_related(
+    return discrepancies.filter(IS_OPEN, ~Exists(preferred_rows)).prefetch_related(
         "shipment", "event__asset"
     )

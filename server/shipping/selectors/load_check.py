@@ -20,6 +20,7 @@ from shipping.rules.identifiers import normalize_dock
 from shipping.rules.statuses import DiscrepancyType, WarningType
 from shipping.selectors.manifests import get_manifest
 
+# Prefetched rather than joined: most trucks have no fault, and then these cost no query.
 FAULT_RELATIONS = ("event__asset", "event__frame", "listing_shipment")
 
 
@@ -108,7 +109,7 @@ def get_discrepancies(shipments: list[Shipment], entries: list[ManifestEntry]) -
     faults = LoadDiscrepancy.objects.filter(shipment__in=shipments, is_dismissed=False)
     faults_by_id = {
         fault.discrepancy_id: fault
-        for fault in faults.select_related(*FAULT_RELATIONS).order_by("event__at", "event_id")
+        for fault in faults.prefetch_related(*FAULT_RELATIONS).order_by("event__at", "event_id")
     }
     wrong_truck_asset_ids = {fault.event.asset_id for fault in faults_by_id.values()}
 
@@ -158,7 +159,7 @@ def get_load_check(shipment: Shipment) -> LoadCheck:
     """For a dispatched shipment, the loads are those at the time of dispatch."""
     shipments = get_truck_shipments(shipment)
     entries = [entry for truck_shipment in shipments for entry in get_manifest(truck_shipment)]
-    dismissals = Dismissal.objects.filter(shipment__truck_id=shipment.truck_id).select_related(
+    dismissals = Dismissal.objects.filter(shipment__truck_id=shipment.truck_id).prefetch_related(
         *FAULT_RELATIONS, "user"
     )
     return LoadCheck(

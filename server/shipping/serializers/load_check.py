@@ -3,12 +3,13 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.models import FeedSource
+from core.row_serializer import RowSerializer
 from core.serializers import CamelCaseSerializer
 from shipping.models import LoadDiscrepancy
 from shipping.rules.statuses import DiscrepancyType, ShipmentStatus, WarningType
 
 
-class TruckShipmentSerializer(CamelCaseSerializer):
+class TruckShipmentSerializer(RowSerializer):
     id = serializers.UUIDField()
     number = serializers.CharField()
     status = serializers.ChoiceField(ShipmentStatus.values)
@@ -16,7 +17,7 @@ class TruckShipmentSerializer(CamelCaseSerializer):
     loaded_asset_count = serializers.IntegerField()
 
 
-class DiscrepancySerializer(CamelCaseSerializer):
+class DiscrepancySerializer(RowSerializer):
     id = serializers.CharField()
     type = serializers.ChoiceField(DiscrepancyType.values)
     asset_id = serializers.UUIDField(source="asset.id", allow_null=True)
@@ -40,7 +41,7 @@ class DismissedDiscrepancySerializer(DiscrepancySerializer):
     dismissed_at = serializers.DateTimeField(source="dismissal.dismissed_at")
 
 
-class LoadWarningSerializer(CamelCaseSerializer):
+class LoadWarningSerializer(RowSerializer):
     type = serializers.ChoiceField(WarningType.values)
     asset_id = serializers.UUIDField(source="asset.id", allow_null=True)
     wms_id = serializers.CharField(source="asset.wms_id", allow_null=True)
@@ -48,7 +49,7 @@ class LoadWarningSerializer(CamelCaseSerializer):
     last_seen_at = serializers.DateTimeField(allow_null=True)
 
 
-class LoadCheckSerializer(CamelCaseSerializer):
+class LoadCheckSerializer(RowSerializer):
     """Covers a truck: the shipment, and any other open shipment on it."""
 
     is_ready = serializers.BooleanField()
@@ -60,6 +61,7 @@ class LoadCheckSerializer(CamelCaseSerializer):
     warnings = LoadWarningSerializer(many=True)
 
 
+# Also a socket message, so it converts ids and times to strings itself.
 class LoadAlertSerializer(CamelCaseSerializer):
     discrepancy_id = serializers.CharField()
     discrepancy_type = serializers.ChoiceField(
@@ -73,7 +75,6 @@ class LoadAlertSerializer(CamelCaseSerializer):
     wms_id = serializers.CharField(source="event.asset.wms_id", allow_null=True)
     marker_code = serializers.CharField(source="event.pallet_marker_code")
     dock = serializers.CharField(source="event.dock", allow_null=True)
-    # A socket message needs a string here.
     at = serializers.DateTimeField(source="event.at", format="iso-8601")
 
 
@@ -81,7 +82,7 @@ def serialize_alert_message(discrepancy: LoadDiscrepancy) -> dict[str, Any]:
     return {"type": "load_discrepancy", **LoadAlertSerializer(discrepancy).data}
 
 
-class FeedStatusSerializer(CamelCaseSerializer):
+class FeedStatusSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     source = serializers.ChoiceField(FeedSource.values)  # type: ignore[assignment]

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.serializers import CamelCaseSerializer
+from core.row_serializer import RowSerializer
 from shipping.models import EvidenceKind
 from shipping.rules.statuses import (
     ASSET_STATUSES,
@@ -22,7 +22,7 @@ class StatusHistoryField(serializers.JSONField):
     """The stored JSON already has the response's form."""
 
 
-class ShipmentSerializer(CamelCaseSerializer):
+class ShipmentSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     wms_shipment_id = serializers.CharField()
@@ -56,13 +56,13 @@ class DimensionsSerializer(serializers.Serializer):
         return {axis: serializers.FloatField(min_value=0, max_value=100_000) for axis in "lwh"}
 
 
-class AssetSerializer(CamelCaseSerializer):
+class AssetSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     wms_id = serializers.CharField()
     marker_code = serializers.CharField()
     shipment_id = serializers.UUIDField(allow_null=True)
-    shipment_number = serializers.CharField(source="shipment.number", allow_null=True)
+    shipment_number = serializers.CharField(allow_null=True)
     sku = serializers.CharField()
     quantity = serializers.IntegerField()
     weight_kg = serializers.FloatField(allow_null=True)
@@ -73,15 +73,15 @@ class AssetSerializer(CamelCaseSerializer):
     updated_at = serializers.DateTimeField()
 
 
-class ShipmentAssetSerializer(CamelCaseSerializer):
+class ShipmentAssetSerializer(RowSerializer):
     """An asset on a manifest. After dispatch it has the data and outcome that it had then."""
 
+    shipment_id = serializers.UUIDField()
+    shipment_number = serializers.CharField()
     is_loaded = serializers.BooleanField()
-    loaded_at = serializers.DateTimeField(source="load_event.at", allow_null=True)
-    load_dock = serializers.CharField(source="load_event.dock", allow_null=True)
-    load_source = serializers.ChoiceField(
-        EventSource.values, source="load_event.source", allow_null=True
-    )
+    loaded_at = serializers.DateTimeField(allow_null=True)
+    load_dock = serializers.CharField(allow_null=True)
+    load_source = serializers.ChoiceField(EventSource.values, allow_null=True)
 
     def get_fields(self) -> dict[str, serializers.Field]:
         asset_fields = AssetSerializer().get_fields()
@@ -94,7 +94,7 @@ class OpenShipmentSerializer(ShipmentSerializer):
     assets = ShipmentAssetSerializer(source="manifest", many=True)
 
 
-class AssetEventSerializer(CamelCaseSerializer):
+class AssetEventSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     asset_id = serializers.UUIDField()
@@ -109,7 +109,7 @@ class AssetEventSerializer(CamelCaseSerializer):
     frame_thumb_url = serializers.CharField(allow_null=True)
 
 
-class LoadEvidenceSerializer(CamelCaseSerializer):
+class LoadEvidenceSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     shipment_id = serializers.UUIDField()
