@@ -28,7 +28,7 @@ export default function ConnectionBanner() {
       <Text aria-live="polite" style={styles.text}>
         {lastSyncedAt ? `${cause} · Last synced ${formatRecentTime(lastSyncedAt)}` : cause}
       </Text>
-      {isOnline && (
+      {isOnline && !isServerReachable && (
         <Button
           label="Retry"
           accessibilityLabel="Retry connection"

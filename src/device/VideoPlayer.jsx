@@ -21,5 +21,13 @@ export default function VideoPlayer({ source, startSec, label, onReady, onError,
     }
   });
 
-  return <VideoView player={player} nativeControls aria-label={label} style={style} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      fullscreenOptions={{ enable: true, orientation: "landscape" }}
+      aria-label={label}
+      style={style}
+    />
+  );
 }

@@ -25,6 +25,18 @@ export function groupEvidence(evidence) {
   return [...groupsById.values()];
 }
 
+/**
+ * Says why the evidence does not prove a correct load, or returns null if it does.
+ * @param {LoadEvidence} item
+ * @param {import("@/types/api").components["schemas"]["ShipmentAsset"][]} manifest
+ */
+export function getEvidenceWarning({ assetId, markerCode }, manifest) {
+  if (!markerCode) return null;
+  const asset = manifest.find(({ id }) => id === assetId);
+  if (!asset) return "Not part of this shipment";
+  return asset.isLoaded ? null : "Not on the truck";
+}
+
 /** @param {LoadEvidence[]} evidence */
 export function listStills(evidence) {
   return evidence.filter((item) => item.kind === "image");

@@ -14,3 +14,10 @@ export function isShortLoaded({ status, loadedAssetCount, expectedAssetCount }) 
 export function formatLoadedCount({ loadedAssetCount, expectedAssetCount }) {
   return `${loadedAssetCount} of ${expectedAssetCount} loaded`;
 }
+
+/** Returns the warning for a manifest row, whose status alone reads "loaded" on any truck. */
+export function getManifestWarning(shipment, { isLoaded, movementStatus }) {
+  if (isLoaded) return undefined;
+  if (movementStatus === "loaded") return "On the wrong truck";
+  return isShortLoaded(shipment) ? "Not loaded" : undefined;
+}

@@ -4,6 +4,12 @@ import { colors, tones } from "@/designTokens";
 
 export const navigationTheme = {
   ...DefaultTheme,
+  fonts: {
+    regular: { fontFamily: "System", fontWeight: "400" },
+    medium: { fontFamily: "System", fontWeight: "600" },
+    bold: { fontFamily: "System", fontWeight: "700" },
+    heavy: { fontFamily: "System", fontWeight: "800" },
+  },
   colors: {
     primary: colors.primary,
     background: colors.background,

@@ -39,7 +39,7 @@ export default function AssetGeneralTab({ asset }) {
           />
         </MenuGroup>
       )}
-      <Card title="Pallet data">
+      <Card title="Details">
         <KeyValueRow label="WMS ID" value={asset.wmsId} />
         <KeyValueRow label="Marker code" value={asset.markerCode} />
         <KeyValueRow label="SKU" value={asset.sku} />

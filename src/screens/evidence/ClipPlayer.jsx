@@ -38,6 +38,7 @@ export default function ClipPlayer({ clip, stills, onOpenStill }) {
         ) : (
           <StateMessage
             icon="videocam-off-outline"
+            message="The clip didn't load from the server."
             action={{ label: "Video unavailable, retry", icon: "refresh", onPress: retryPlayback }}
           />
         )}

@@ -3,11 +3,12 @@ import { StyleSheet, Text, View } from "react-native";
 import Card from "@/components/Card";
 import { memoizeRow } from "@/components/memoizeRow";
 import SplitRow from "@/components/SplitRow";
+import Tag from "@/components/Tag";
 import { spacing, textStyles } from "@/designTokens";
 import { formatDock } from "@/domain/text";
 import EvidenceTile from "@/screens/evidence/EvidenceTile";
 
-function EvidenceCard({ title, dock, items, onOpen }) {
+function EvidenceCard({ title, dock, warning, items, onOpen }) {
   return (
     <Card>
       <SplitRow>
@@ -16,6 +17,7 @@ function EvidenceCard({ title, dock, items, onOpen }) {
         </Text>
         <Text style={textStyles.secondary}>{formatDock(dock)}</Text>
       </SplitRow>
+      {warning ? <Tag label={warning} tone="danger" icon="warning" /> : null}
       <View style={styles.grid}>
         {items.map((item) => (
           <EvidenceTile key={item.id} item={item} onOpen={onOpen} />

@@ -4,9 +4,9 @@ import { StyleSheet, Text, View } from "react-native";
 import RecordList from "@/components/RecordList";
 import Screen from "@/components/Screen";
 import { spacing, textStyles } from "@/designTokens";
-import { formatEvidenceCounts, groupEvidence } from "@/domain/evidence";
+import { formatEvidenceCounts, getEvidenceWarning, groupEvidence } from "@/domain/evidence";
 import { joinDetails } from "@/domain/text";
-import { useShipment, useShipmentEvidence } from "@/hooks/useShipments";
+import { useShipment, useShipmentAssets, useShipmentEvidence } from "@/hooks/useShipments";
 import EvidenceCard from "@/screens/evidence/EvidenceCard";
 import EvidenceViewer from "@/screens/evidence/EvidenceViewer";
 import ShareProofBar from "@/screens/sharing/ShareProofBar";
@@ -19,6 +19,7 @@ const EMPTY_MESSAGE = {
 export default function ProofOfLoadScreen({ route }) {
   const { shipmentId } = route.params;
   const { data: shipment } = useShipment(shipmentId);
+  const { data: manifest } = useShipmentAssets(shipmentId);
   const evidenceQuery = useShipmentEvidence(shipmentId);
   const evidence = evidenceQuery.data;
   const [openItem, setOpenItem] = useState(null);
@@ -42,6 +43,7 @@ export default function ProofOfLoadScreen({ route }) {
             title={group.subject}
             dock={group.dock}
             items={group.items}
+            warning={manifest && getEvidenceWarning(group.items[0], manifest)}
             onOpen={setOpenItem}
           />
         )}

@@ -5,7 +5,7 @@ import RecordList from "@/components/RecordList";
 import Screen from "@/components/Screen";
 import SectionLabel from "@/components/SectionLabel";
 import SplitRow from "@/components/SplitRow";
-import { isShortLoaded } from "@/domain/loadProgress";
+import { getManifestWarning } from "@/domain/loadProgress";
 import { useConnectionState } from "@/hooks/useConnectionState";
 import { useShipment, useShipmentAssets } from "@/hooks/useShipments";
 import { useSiteTime } from "@/hooks/useSiteTime";
@@ -45,7 +45,7 @@ export default function ShipmentDetailScreen({ navigation, route }) {
     <AssetRow
       asset={item}
       detail={item.loadedAt ? `Loaded ${formatRecentTime(item.loadedAt)}` : item.sku}
-      warning={isShortLoaded(shipment) && !item.isLoaded ? "Not loaded" : undefined}
+      warning={getManifestWarning(shipment, item)}
     />
   );
 

@@ -13,15 +13,15 @@ export default function ShipmentFilterChips({ filters, onChange }) {
         isSelected={!Object.values(filters).some(Boolean)}
         onPress={() => onChange({})}
       />
-      <DateFilterChip
-        dateFrom={filters.dateFrom}
-        dateTo={filters.dateTo}
-        onChange={updateFilters}
-      />
       <Chip
         label="At doors"
         isSelected={Boolean(filters.atDock)}
         onPress={() => updateFilters({ atDock: filters.atDock ? undefined : true })}
+      />
+      <DateFilterChip
+        dateFrom={filters.dateFrom}
+        dateTo={filters.dateTo}
+        onChange={updateFilters}
       />
       {SHIPMENT_STATUSES.map((status) => (
         <Chip

@@ -1,21 +1,21 @@
-import { Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import Card from "@/components/Card";
-import KeyValueRow from "@/components/KeyValueRow";
 import SplitRow from "@/components/SplitRow";
 import StatusTag from "@/components/StatusTag";
-import { textStyles } from "@/designTokens";
+import { spacing, textStyles } from "@/designTokens";
 import StatusHistory from "@/screens/shipments/StatusHistory";
 
 /** @param {{shipment: import("@/types/api").components["schemas"]["Shipment"]}} props */
 export default function ShipmentSummary({ shipment }) {
   const details = [
     { label: "Truck", value: shipment.truckPlate },
-    { label: "Dock", value: shipment.dock },
     { label: "Carrier", value: shipment.carrier },
     { label: "Order", value: shipment.orderReference },
-    { label: "Seal", value: shipment.sealNumber },
     { label: "WMS ID", value: shipment.wmsShipmentId },
+    { label: "Seal", value: shipment.sealNumber },
+    // The load check names the current dock.
+    { label: "Last dock", value: !shipment.isAtDock && shipment.dock },
   ].filter(({ value }) => value);
 
   return (
@@ -24,10 +24,22 @@ export default function ShipmentSummary({ shipment }) {
         <Text style={textStyles.title}>{shipment.destination}</Text>
         <StatusTag status={shipment.status} />
       </SplitRow>
-      {details.map(({ label, value }) => (
-        <KeyValueRow key={label} label={label} value={value} />
-      ))}
+      <View style={styles.grid}>
+        {details.map(({ label, value }) => (
+          <View key={label} accessible style={styles.cell}>
+            <Text style={textStyles.caption}>{label}</Text>
+            <Text selectable style={textStyles.bodyStrong}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
       {shipment.statusHistory.length > 0 && <StatusHistory shipment={shipment} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md },
+  cell: { minWidth: "50%", maxWidth: "100%", gap: 2, paddingRight: spacing.sm },
+});

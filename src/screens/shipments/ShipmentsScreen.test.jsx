@@ -121,7 +121,7 @@ describe("search and filters", () => {
     await app.user.press(await findRow("SH-1042"));
 
     expect(within(await findRow("LPN0001")).getByText("Loaded")).toBeVisible();
-    expect(within(await findRow("LPN0003Staged")).getByText("Staged")).toBeVisible();
+    expect(within(await findRow("^LPN0003.*Staged")).getByText("Staged")).toBeVisible();
     expect(within(screen.getByLabelText("Status history")).getByText("Loading")).toBeVisible();
   });
 
