@@ -41,13 +41,13 @@ class Recorder:
         )
         self.complete_clips(time_sec)
 
-    def add_crossing(self, crossing: Crossing, still: av.VideoFrame) -> None:
+    def add_crossing(self, crossing: Crossing) -> None:
         """Stores the clip so far too, so that a power cut loses only its last seconds."""
         evidence_files = {}
-        if self.spool.has_space_for_evidence():
-            evidence_files[STILL_FILE] = encode_jpeg(get_color_image(still))
-        else:
+        if not self.spool.has_space_for_evidence():
             logger.error("The spool's disk is almost full: storing the event without evidence")
+        elif crossing.still:
+            evidence_files[STILL_FILE] = encode_jpeg(get_color_image(crossing.still))
         if clip := self.cut_clip(crossing):
             evidence_files[PARTIAL_CLIP_FILE] = clip
 

@@ -63,10 +63,10 @@ class Watcher:
                 for frame, time_sec in source.decode_packets(self.read_packets(source, recorder)):
                     self.on_frame()
                     for crossing in pipeline.process_frame(frame, time_sec):
-                        recorder.add_crossing(crossing, pipeline.get_still(crossing))
+                        recorder.add_crossing(crossing)
             finally:
                 for crossing in pipeline.flush_crossings():
-                    recorder.add_crossing(crossing, pipeline.get_still(crossing))
+                    recorder.add_crossing(crossing)
                 recorder.complete_clips(math.inf)
         logger.info("Video ended")
 

@@ -7,7 +7,7 @@ from contextlib import AbstractContextManager, contextmanager
 import av
 from av.container import InputContainer
 
-from dock_camera.config import CameraConfig
+from dock_camera.config import STREAM_SCHEMES, CameraConfig
 from dock_camera.errors import VideoError
 from dock_camera.video.timestamps import TimestampNormalizer
 from dock_camera.vision.frames import TimedFrame
@@ -28,6 +28,7 @@ class VideoSource:
         self.stream.cctx.thread_count = 1
         self.frame_rate = float(self.stream.guessed_rate or DEFAULT_FRAME_RATE)
         self.tick_sec = float(self.stream.time_base)
+        self.normalizer = TimestampNormalizer(self.tick_sec, self.frame_rate)
         self.frame_size: tuple[int, int] | None = None
 
     @property
@@ -39,10 +40,9 @@ class VideoSource:
         return (item.pts or 0) * self.tick_sec
 
     def read_packets(self) -> Iterator[av.Packet]:
-        normalizer = TimestampNormalizer(self.tick_sec, self.frame_rate)
         for packet in self.container.demux(self.stream):
             if packet.size:
-                packet.pts = normalizer.normalize_timestamp(packet.pts)
+                packet.pts = self.normalizer.normalize_timestamp(packet.pts)
                 yield packet
 
     def decode_packets(self, packets: Iterable[av.Packet]) -> Iterator[TimedFrame]:
@@ -73,8 +73,9 @@ class VideoSource:
 @contextmanager
 def open_video(location: str, name: str, timeout_sec: float | None = None) -> Iterator[VideoSource]:
     """Errors mention name and never location, which may hold a password."""
+    options = RTSP_OPTIONS if location.startswith(STREAM_SCHEMES) else {}
     try:
-        with av.open(location, container_options=RTSP_OPTIONS, timeout=timeout_sec) as container:
+        with av.open(location, container_options=options, timeout=timeout_sec) as container:
             yield VideoSource(container, name)
     except av.ExitError:
         raise VideoError(f"{name} sent no video for {timeout_sec:g} s") from None

@@ -19,7 +19,6 @@ SEARCH_FACTORS = (2, 4, 8)
 CELL_SIZE = 4
 MAX_RADIUS_CELL_COUNT = 16
 MIN_TEXTURE_SCORE = 8
-MIN_RELATIVE_SCORE = 0.4
 MIN_MOTION_LEVEL = 3
 
 
@@ -28,23 +27,33 @@ class Candidate(Region):
     score: float
 
 
+def sample_blocks(image: np.ndarray) -> list[np.ndarray]:
+    """Takes four blocks of 2 by 2 pixels from each cell. Returns one image for each corner.
+
+    Half of the blocks are shifted by a pixel, or edges 2 pixels apart could all fall between them.
+    """
+    row_count, column_count = image.shape[0] // CELL_SIZE, (image.shape[1] - 1) // CELL_SIZE
+    cell_rows = image[: row_count * CELL_SIZE].reshape(row_count, CELL_SIZE, -1)
+    width = column_count * CELL_SIZE
+    strips = np.concatenate([cell_rows[:, 0:2, :width], cell_rows[:, 1:3, 1 : width + 1]], axis=1)
+    blocks = strips.reshape(row_count * 2, 2, column_count * 2, 2)
+    return [*cv2.split(blocks[:, 0]), *cv2.split(blocks[:, 1])]
+
+
 def compute_texture_map(image: np.ndarray) -> np.ndarray:
     """Returns a score for each cell of CELL_SIZE by CELL_SIZE pixels."""
-    height, width = image.shape[0] // 2, image.shape[1] // 2
-    blocks = image[: height * 2, : width * 2].reshape(height, 2, width, 2)
-    top_left, top_right = cv2.split(blocks[:, 0])
-    bottom_left, bottom_right = cv2.split(blocks[:, 1])
+    top_left, top_right, bottom_left, bottom_right = sample_blocks(image)
     neighbor_pairs = [
         (top_left, top_right),
         (top_left, bottom_left),
         (top_left, bottom_right),
         (top_right, bottom_left),
     ]
-    gradients = [cv2.blur(halve_image(cv2.absdiff(*pair)), (2, 2)) for pair in neighbor_pairs]
+    gradients = [cv2.blur(halve_image(cv2.absdiff(*pair)), (3, 3)) for pair in neighbor_pairs]
     weakest, strongest = reduce(cv2.min, gradients), reduce(cv2.max, gradients)
     # Bars that lie between two of the four directions have some gradient along both.
     isotropic = cv2.addWeighted(weakest, 5, strongest, -1, 0)
-    return cv2.blur(cv2.erode(isotropic, np.ones((3, 3), np.uint8)), (4, 4), anchor=(1, 1))
+    return cv2.blur(cv2.erode(isotropic, np.ones((3, 3), np.uint8)), (3, 3))
 
 
 def compute_motion_mask(image: np.ndarray, previous_image: np.ndarray) -> np.ndarray:
@@ -80,12 +89,7 @@ def find_candidates(pyramid: Pyramid, previous: Pyramid | None = None) -> Iterat
         cell_size = factor * CELL_SIZE
         scores = compute_texture_map(pyramid.images[factor])
         if previous:
-            scores *= compute_motion_mask(pyramid.images[cell_size], previous.images[cell_size])
+            is_moving = compute_motion_mask(pyramid.images[cell_size], previous.images[cell_size])
+            scores *= is_moving[:, : scores.shape[1]]
         peak_iterators.append(find_peaks(scores, cell_size))
-
-    best_score = 0.0
-    for candidate in heapq.merge(*peak_iterators, key=lambda peak: -peak.score):
-        best_score = max(best_score, candidate.score)
-        if candidate.score < best_score * MIN_RELATIVE_SCORE:
-            return
-        yield candidate
+    yield from heapq.merge(*peak_iterators, key=lambda candidate: -candidate.score)

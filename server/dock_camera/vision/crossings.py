@@ -6,6 +6,8 @@ Distances are from the door line, in marker sizes, and positive on the truck's s
 from dataclasses import dataclass
 from typing import Literal
 
+import av
+
 # Within this distance a marker is on the line, and keeps the side that it came from.
 HYSTERESIS_DISTANCE = 1.5
 # A crossing counts once the marker is decoded this far beyond the line, or after the delay.
@@ -30,6 +32,7 @@ class Crossing:
     marker_code: str
     type: Literal["loaded", "unloaded"]
     time_sec: float
+    still: av.VideoFrame | None = None
 
 
 class MarkerState:

@@ -3,6 +3,7 @@
 import math
 import re
 from collections.abc import Iterable, Iterator
+from dataclasses import replace
 
 import av
 
@@ -22,33 +23,40 @@ class Pipeline:
         self.tracker = MarkerTracker(marker_pattern, door_line.truck_direction)
         self.detector = CrossingDetector()
         self.stills = StillSelector()
-        self.analyzed_time_sec = -math.inf
+        self.previous_frame: av.VideoFrame | None = None
+        self.previous_time_sec = -math.inf
 
     def process_frame(self, frame: av.VideoFrame, time_sec: float) -> list[Crossing]:
-        if time_sec - self.analyzed_time_sec < MIN_FRAME_INTERVAL_SEC:
+        if time_sec - self.previous_time_sec < MIN_FRAME_INTERVAL_SEC:
             return []
         luma = get_luma_image(frame)
-        if self.analyzed_time_sec == -math.inf:
+        observations = self.tracker.process_image(luma, time_sec)
+        observed_frame, observed_time_sec = self.previous_frame, self.previous_time_sec
+        self.previous_frame, self.previous_time_sec = frame, time_sec
+        if observed_frame is None:
             self.door_line.validate_frame_size(width=luma.shape[1], height=luma.shape[0])
-        self.stills.remove_expired(self.analyzed_time_sec)
-        self.analyzed_time_sec = time_sec
+            return []
 
-        for observation in self.tracker.process_image(luma, time_sec):
+        for observation in observations:
             code, region = observation.marker_code, observation.region
             distance = self.door_line.get_distance(region.center) / region.size
             position = Position(observation.time_sec, distance, observation.is_decoded)
             self.detector.add_position(code, position)
-            if observation.time_sec == time_sec:
-                self.stills.add_frame(code, position, frame)
-        return self.detector.collect_crossings(time_sec)
+            if observation.time_sec == observed_time_sec:
+                self.stills.add_frame(code, position, observed_frame)
+        return self.collect_crossings(observed_time_sec)
 
     def flush_crossings(self) -> list[Crossing]:
         """Returns the crossings that await confirmation when the video ends."""
-        return self.detector.collect_crossings(math.inf)
+        return self.collect_crossings(math.inf)
 
-    def get_still(self, crossing: Crossing) -> av.VideoFrame:
-        """Returns the best frame of a crossing that was just returned."""
-        return self.stills.get_frame(crossing.marker_code)
+    def collect_crossings(self, time_sec: float) -> list[Crossing]:
+        crossings = [
+            replace(crossing, still=self.stills.get_frame(crossing.marker_code))
+            for crossing in self.detector.collect_crossings(time_sec)
+        ]
+        self.stills.remove_expired(time_sec)
+        return crossings
 
     def find_crossings(self, frames: Iterable[TimedFrame]) -> Iterator[Crossing]:
         for frame, time_sec in frames:

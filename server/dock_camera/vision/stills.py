@@ -31,8 +31,9 @@ class StillSelector:
         if is_outdated or still.quality > best.quality:
             self.stills_by_code[marker_code] = still
 
-    def get_frame(self, marker_code: str) -> av.VideoFrame:
-        return self.stills_by_code[marker_code].frame
+    def get_frame(self, marker_code: str) -> av.VideoFrame | None:
+        still = self.stills_by_code.get(marker_code)
+        return still.frame if still else None
 
     def remove_expired(self, time_sec: float) -> None:
         """Keeps a still for at least MAX_AGE_SEC after its marker was last seen."""

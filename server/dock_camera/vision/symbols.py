@@ -9,20 +9,27 @@ from functools import partial
 import numpy as np
 import zxingcpp
 
+from dock_camera.vision.candidates import Candidate
 from dock_camera.vision.enhancements import (
     enlarge_and_sharpen,
     remove_highlights,
     remove_motion_blur,
 )
-from dock_camera.vision.frames import Region, crop_square
+from dock_camera.vision.frames import Region, crop_square, halve_image
 
 FORMATS = zxingcpp.BarcodeFormats(
     [zxingcpp.BarcodeFormat.QRCode, zxingcpp.BarcodeFormat.DataMatrix]
 )
 # In region sizes: covers a symbol rotated by 45 degrees, and its quiet zone.
 CROP_RADIUS = 0.9
+MIN_CROP_EDGE = 16
+MAX_FULL_RESOLUTION_EDGE = 440
+
 MAX_FAILURE_COUNT = 4
-MAX_ENHANCED_COUNT = 2
+MAX_RETRY_COUNT = 2
+# A candidate that scores far below the best of its frame is seldom a symbol.
+WEAK_SCORE_RATIO = 0.45
+MAX_WEAK_FAILURE_COUNT = 1
 
 Enhancement = Callable[[np.ndarray], np.ndarray]
 
@@ -38,7 +45,10 @@ def decode_region(
     luma: np.ndarray, region: Region, enhance: Enhancement | None = None
 ) -> Symbol | None:
     crop, origin = crop_square(luma, region.center, region.size * CROP_RADIUS)
-    image = enhance(crop) if enhance else crop
+    if min(crop.shape) < MIN_CROP_EDGE:
+        return None
+    reduced = halve_image(crop) if max(crop.shape) > MAX_FULL_RESOLUTION_EDGE else crop
+    image = enhance(reduced) if enhance else reduced
     barcode = zxingcpp.read_barcode(image, FORMATS, try_downscale=False, try_invert=False)
     if barcode is None:
         return None
@@ -50,7 +60,7 @@ def decode_region(
     row_count, column_count = barcode.to_image(add_quiet_zones=False).shape
     return Symbol(
         center=corners.mean(axis=0),
-        size=max(width, height),
+        size=(width + height) / 2,
         # barcode.text adds brackets to GS1 data, and differs between versions of the decoder.
         text=barcode.bytes.decode(errors="replace"),
         corners=corners,
@@ -58,36 +68,51 @@ def decode_region(
     )
 
 
+def decode_wider_region(luma: np.ndarray, region: Region) -> Symbol | None:
+    """A candidate can be only part of a rectangular or very large symbol."""
+    return decode_region(luma, Region(region.center, region.size * 2))
+
+
 class SymbolReader:
     """Spends a bounded number of failed attempts on each frame.
 
-    A marker stays in view for many frames, so the enhancements take turns.
+    A marker stays in view for many frames, so the kinds of retry take turns.
     """
 
     def __init__(self, travel_direction: np.ndarray) -> None:
         deblur = partial(remove_motion_blur, direction=travel_direction)
-        self.enhancements: Iterator[Enhancement] = itertools.cycle(
-            [enlarge_and_sharpen, enlarge_and_sharpen, deblur, deblur, remove_highlights]
+        enlarged = partial(decode_region, enhance=enlarge_and_sharpen)
+        deblurred = partial(decode_region, enhance=deblur)
+        opened = partial(decode_region, enhance=remove_highlights)
+        self.retries: Iterator[Callable[[np.ndarray, Region], Symbol | None]] = itertools.cycle(
+            [enlarged, deblurred, decode_wider_region, deblurred, enlarged, deblurred, opened]
         )
 
     def read_symbols(
-        self, luma: np.ndarray, candidates: Iterable[Region], known_regions: Iterable[Region] = ()
+        self,
+        luma: np.ndarray,
+        candidates: Iterable[Candidate],
+        known_regions: Iterable[Region] = (),
     ) -> list[Symbol]:
-        """Decodes candidates in order, except those that lie in known_regions."""
+        """Decodes candidates, best first, except those that lie in known_regions."""
         symbols = []
         excluded_regions = list(known_regions)
         failure_count = 0
+        best_score = 0.0
         for candidate in candidates:
+            best_score = max(best_score, candidate.score)
+            is_weak = candidate.score < best_score * WEAK_SCORE_RATIO
+            if failure_count >= (MAX_WEAK_FAILURE_COUNT if is_weak else MAX_FAILURE_COUNT):
+                break
             if any(region.contains(candidate.center) for region in excluded_regions):
                 continue
+
             symbol = decode_region(luma, candidate)
-            if symbol is None and failure_count < MAX_ENHANCED_COUNT:
-                symbol = decode_region(luma, candidate, next(self.enhancements))
+            if symbol is None and not is_weak and failure_count < MAX_RETRY_COUNT:
+                symbol = next(self.retries)(luma, candidate)
             if symbol:
                 symbols.append(symbol)
                 excluded_regions.append(symbol)
             else:
                 failure_count += 1
-            if failure_count == MAX_FAILURE_COUNT:
-                break
         return symbols

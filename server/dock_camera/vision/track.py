@@ -7,13 +7,13 @@ import itertools
 import math
 from functools import cached_property
 
-import cv2
 import numpy as np
 
-from dock_camera.vision.frames import REDUCTION_FACTORS, Pyramid, Region, crop_square
+from dock_camera.vision.frames import Pyramid, Region
+from dock_camera.vision.template import Template
 
-TEMPLATE_PIXEL_COUNT = 22
-MIN_TEMPLATE_CONTRAST = 6
+# The template omits the symbol's outline, which all labels share.
+MARKER_TEMPLATE_SIZE = 0.85
 
 MAX_SPEED_PER_SEC = 40
 MAX_ACCELERATION_PER_SEC2 = 40
@@ -21,55 +21,13 @@ MIN_MOVING_SPEED_PER_SEC = 1
 MAX_SEARCH_RADIUS = 8
 POSITION_TOLERANCE = 0.4
 
-MIN_PREDICTED_CORRELATION = 0.65
-MIN_UNPREDICTED_CORRELATION = 0.8
-MIN_CONTEXT_CORRELATION = 0.75
+MIN_PREDICTED_CORRELATION = 0.6
+MIN_UNPREDICTED_CORRELATION = 0.72
+MIN_CONTEXT_CORRELATION = 0.65
 
 CONTEXT_TILE_SIZE = 1.6
 CONTEXT_AGREEMENT_DISTANCE = 0.25
 MIN_CONTEXT_MATCH_COUNT = 3
-
-
-class Template:
-    """The appearance of a region in one frame, at about TEMPLATE_PIXEL_COUNT pixels a side."""
-
-    def __init__(self, pyramid: Pyramid, region: Region, marker_center: np.ndarray) -> None:
-        ideal_factor = region.size / TEMPLATE_PIXEL_COUNT
-        self.factor = min(
-            REDUCTION_FACTORS, key=lambda factor: abs(math.log(factor / ideal_factor))
-        )
-        self.radius = region.size / 2
-        self.image, origin = crop_square(
-            pyramid.images[self.factor], region.center / self.factor, self.radius / self.factor
-        )
-        self.center_offset = region.center - marker_center
-        self.origin_offset = origin * self.factor - marker_center
-
-    def has_contrast(self) -> bool:
-        is_in_frame = min(self.image.shape) > TEMPLATE_PIXEL_COUNT / 2
-        return is_in_frame and self.image.std() >= MIN_TEMPLATE_CONTRAST
-
-    def find_marker_center(
-        self, pyramid: Pyramid, expected_center: np.ndarray, radius: float, min_correlation: float
-    ) -> np.ndarray | None:
-        """Returns the marker's centre according to the best match within radius, if any."""
-        window, origin = crop_square(
-            pyramid.images[self.factor],
-            (expected_center + self.center_offset) / self.factor,
-            (self.radius + radius) / self.factor,
-        )
-        if window.shape[0] < self.image.shape[0] or window.shape[1] < self.image.shape[1]:
-            return None
-        # Smoothing makes the correlation insensitive to sub-pixel shifts.
-        correlations = cv2.matchTemplate(
-            cv2.GaussianBlur(window, (3, 3), 0),
-            cv2.GaussianBlur(self.image, (3, 3), 0),
-            cv2.TM_CCOEFF_NORMED,
-        )
-        _, correlation, _, location = cv2.minMaxLoc(correlations)
-        if correlation < min_correlation:
-            return None
-        return (origin + location) * self.factor - self.origin_offset
 
 
 class Track:
@@ -78,7 +36,8 @@ class Track:
     def __init__(self, marker: Region, pyramid: Pyramid, velocity: np.ndarray | None) -> None:
         self.decoded_marker = marker
         self.decoded_pyramid = pyramid
-        self.template = Template(pyramid, marker, marker.center)
+        interior = Region(marker.center, marker.size * MARKER_TEMPLATE_SIZE)
+        self.template = Template(pyramid, interior, marker.center)
         self.region = marker
         self.time_sec = pyramid.time_sec
         # Pixels per second. None until the marker has been found in a second frame.
@@ -93,11 +52,10 @@ class Track:
     def context_templates(self) -> list[Template]:
         """A grid of 3 by 3 tiles of the load, centred on the marker."""
         center, size = self.decoded_marker.center, self.decoded_marker.size * CONTEXT_TILE_SIZE
-        templates = (
+        return [
             Template(self.decoded_pyramid, Region(center + np.array(cell) * size, size), center)
             for cell in itertools.product((-1, 0, 1), repeat=2)
-        )
-        return [template for template in templates if template.has_contrast()]
+        ]
 
     def find_center(self, pyramid: Pyramid, is_adjacent_frame: bool) -> np.ndarray | None:
         """is_adjacent_frame is False if the marker was not found in a frame in between."""

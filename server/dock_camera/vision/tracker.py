@@ -39,6 +39,8 @@ class Observation:
 class AnalyzedFrame:
     pyramid: Pyramid
     regions_by_code: dict[str, Region] = field(default_factory=dict)
+    # The markers decoded in this frame that no track had followed into it.
+    new_markers: list[Symbol] = field(default_factory=list)
 
     def advance_track(self, track: Track, adjacent: Pyramid) -> bool:
         """Moves track to this frame, from the side of adjacent. Returns whether it was found."""
@@ -67,17 +69,16 @@ class MarkerTracker:
         self.searched_pyramid: Pyramid | None = None
 
     def process_image(self, luma: np.ndarray, time_sec: float) -> list[Observation]:
-        """Returns new observations, in time order for each marker. Some precede time_sec."""
+        """Returns new observations up to the previous frame, in time order for each marker.
+
+        The delay gives a new marker a velocity before it is tracked backward.
+        """
         frame = AnalyzedFrame(build_pyramid(luma, time_sec))
         self.advance_tracks(frame)
-
-        observations = []
         for symbol in self.redecode_markers(luma, frame) + self.search_symbols(luma, frame):
             if self.marker_pattern.fullmatch(symbol.text):
-                observations += self.start_track(symbol, frame)
-        observations += [
-            Observation(code, time_sec, region) for code, region in frame.regions_by_code.items()
-        ]
+                self.start_track(symbol, frame)
+        observations = self.list_observations(self.history[-1]) if self.history else []
 
         self.history.append(frame)
         while self.history[0].pyramid.time_sec < time_sec - HISTORY_SEC:
@@ -114,41 +115,53 @@ class MarkerTracker:
         candidates = find_candidates(pyramid, previous)
         return self.reader.read_symbols(luma, candidates, frame.regions_by_code.values())
 
-    def start_track(self, symbol: Symbol, frame: AnalyzedFrame) -> list[Observation]:
-        """Starts or renews the track of symbol. Returns its earlier, unreported positions."""
-        code = symbol.text
-        tracked_region = frame.regions_by_code.get(code)
-        if tracked_region and not tracked_region.contains(symbol.center):
+    def start_track(self, marker: Symbol, frame: AnalyzedFrame) -> None:
+        """Starts or renews the track of marker."""
+        tracked_region = frame.regions_by_code.get(marker.text)
+        if tracked_region and not tracked_region.contains(marker.center):
             # A second label of the same pallet.
-            return []
+            return
 
-        for other_code, region in list(frame.regions_by_code.items()):
-            if other_code != code and region.contains(symbol.center):
+        for code, region in list(frame.regions_by_code.items()):
+            if code != marker.text and region.contains(marker.center):
                 # That track had drifted onto this marker.
-                del frame.regions_by_code[other_code], self.tracks[other_code]
-        frame.regions_by_code[code] = symbol
+                del frame.regions_by_code[code], self.tracks[code]
+        frame.regions_by_code[marker.text] = marker
 
         if tracked_region:
-            self.tracks[code] = Track(symbol, frame.pyramid, self.tracks[code].velocity)
-            return []
-        observations = self.track_backward(symbol, frame.pyramid)
-        velocity = None
-        if observations:
-            elapsed_sec = frame.pyramid.time_sec - observations[-1].time_sec
-            velocity = (symbol.center - observations[-1].region.center) / elapsed_sec
-        self.tracks[code] = Track(symbol, frame.pyramid, velocity)
+            velocity = self.tracks[marker.text].velocity
+        else:
+            velocity = self.measure_velocity(marker, frame.pyramid)
+            frame.new_markers.append(marker)
+        self.tracks[marker.text] = Track(marker, frame.pyramid, velocity)
+
+    def measure_velocity(self, marker: Symbol, pyramid: Pyramid) -> np.ndarray | None:
+        track = Track(marker, pyramid, velocity=None)
+        if self.history:
+            self.history[-1].advance_track(track, adjacent=pyramid)
+        return track.velocity
+
+    def list_observations(self, frame: AnalyzedFrame) -> list[Observation]:
+        observations = []
+        for marker in frame.new_markers:
+            observations += self.track_backward(marker)
+        for code, region in frame.regions_by_code.items():
+            observations.append(Observation(code, frame.pyramid.time_sec, region))
         return observations
 
-    def track_backward(self, symbol: Symbol, pyramid: Pyramid) -> list[Observation]:
-        track = Track(symbol, pyramid, velocity=None)
+    def track_backward(self, marker: Symbol) -> list[Observation]:
+        """Returns the unreported positions of marker before the history's last frame."""
+        *earlier_frames, adjacent_frame = self.history
+        forward_track = self.tracks.get(marker.text)
+        velocity = forward_track.velocity if forward_track else None
+        track = Track(marker, adjacent_frame.pyramid, velocity)
         observations = []
-        adjacent = pyramid
-        for frame in reversed(self.history):
-            if symbol.text in frame.regions_by_code:
+        for frame in reversed(earlier_frames):
+            if marker.text in frame.regions_by_code:
                 break
-            if frame.advance_track(track, adjacent):
-                observations.append(Observation(symbol.text, track.time_sec, track.region))
+            if frame.advance_track(track, adjacent_frame.pyramid):
+                observations.append(Observation(marker.text, track.time_sec, track.region))
             elif frame.is_track_lost(track):
                 break
-            adjacent = frame.pyramid
+            adjacent_frame = frame
         return observations[::-1]
