@@ -24,7 +24,7 @@ export const browserAdapters = {
   documentFiles: createBrowserFileStore("documents"),
   KeepAwake: () => null,
   network: browserNetwork,
-  photos: { ...photos, deletePhoto: async (uri) => URL.revokeObjectURL(uri) },
+  photos: { ...photos, deletePhoto: (uri) => URL.revokeObjectURL(uri) },
   secureStorage: AsyncStorage,
   sharing: browserSharing,
   VideoPlayer: withResolvedSource(VideoPlayer, fetchClip),

@@ -1,16 +1,12 @@
-import { existsSync } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { ROOT_DIRECTORY } from "../../dev/scripts/serverEnvironment.mjs";
+import { PYTHON_OPTIONS } from "../../dev/scripts/serverEnvironment.mjs";
 import { findFreePort, runPython, startPythonListener } from "./pythonProcesses";
 
-const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, ".env");
-
 function getDatabaseUrl(suffix) {
-  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
-  const url = new URL(process.env.DATABASE_URL ?? "postgres:///docktally_dev");
+  const url = new URL(PYTHON_OPTIONS.env.DATABASE_URL ?? "postgres:///docktally_dev");
   url.pathname += `_${suffix}`;
   return url.href;
 }

@@ -1,10 +1,15 @@
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/designTokens";
 
 /** Puts its children at opposite ends of a line, and wraps them when large text does not fit. */
 export default function SplitRow({ children }) {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => (child ? <View style={styles.cell}>{child}</View> : null))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -16,4 +21,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  cell: { maxWidth: "100%" },
 });

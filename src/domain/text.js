@@ -10,5 +10,5 @@ export function formatCount(count, noun) {
 
 /** Names a dock: "Dock D3" for "D3", and "Dock 3" for "Dock 3". */
 export function formatDock(dock) {
-  return !dock || /^(dock|door)\b/i.test(dock) ? dock : `Dock ${dock}`;
+  return !dock || /\b(dock|door|gate|bay)\b/i.test(dock) ? dock : `Dock ${dock}`;
 }

@@ -31,12 +31,10 @@ export default function AssetDetailScreen({ navigation, route }) {
         <>
           <View style={styles.header}>
             <SplitRow>
-              <Text role="heading" maxFontSizeMultiplier={1.4} style={textStyles.display}>
+              <Text role="heading" maxFontSizeMultiplier={1.4} style={textStyles.title}>
                 {asset.wmsId}
               </Text>
-              <View>
-                <StatusTag status={asset.status} />
-              </View>
+              <StatusTag status={asset.status} />
             </SplitRow>
             <SegmentedTabs
               options={TABS}
