@@ -1,4 +1,7 @@
+from typing import Any, cast
+
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.handlers.asgi import ASGIHandler
 from starlette.types import ASGIApp
 
 from config.body_limits import MAX_BODY_BYTES_BY_PATH_GLOB
@@ -8,13 +11,11 @@ from ingest.key_middleware import IntegrationKeyMiddleware
 from realtime.routing import websocket_urlpatterns
 
 
-def create_protocol_router(django_application: ASGIApp) -> ProtocolTypeRouter:
+def create_protocol_router(django_application: ASGIHandler) -> ProtocolTypeRouter:
     # ASGI middleware, unlike Django middleware, runs before the request body is read.
-    http_application = RequestLogMiddleware(
-        BodyLimitMiddleware(
-            IntegrationKeyMiddleware(django_application), MAX_BODY_BYTES_BY_PATH_GLOB
-        )
-    )
+    http_application: ASGIApp = IntegrationKeyMiddleware(cast(ASGIApp, django_application))
+    http_application = BodyLimitMiddleware(http_application, MAX_BODY_BYTES_BY_PATH_GLOB)
+    http_application = RequestLogMiddleware(http_application)
     return ProtocolTypeRouter(
-        {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+        {"http": http_application, "websocket": URLRouter(cast(Any, websocket_urlpatterns))}
     )

@@ -93,13 +93,13 @@ CHANNEL_LAYERS: dict[str, Any] = {
 }
 
 CELERY_BROKER_URL = REDIS_URL
-# A request does not wait for Redis to return: the periodic tasks enqueue what it could not.
-CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "max_retries": 0}
+# The periodic tasks enqueue lost work again. So a request does not wait for Redis to return, and
+# ack_emulation, with which a worker can crash when Redis stops, is not needed.
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "max_retries": 0, "ack_emulation": False}
 CELERY_TASK_PUBLISH_RETRY = False
 # A worker waits for Redis without limit.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
-CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": interval_sec, "options": {"expires": interval_sec}}
     for task_name, interval_sec in {
@@ -192,7 +192,7 @@ LOGGING: dict[str, Any] = {
     # Listing a logger removes the handlers that its library gave it.
     "loggers": {
         "django": {"level": "NOTSET"},
-        "uvicorn": {"propagate": True},
+        "uvicorn": {"level": "NOTSET", "propagate": True},
         # core.request_log replaces the line that these log for a request.
         "django.request": {"level": "ERROR"},
         "uvicorn.access": {"propagate": False},
