@@ -36,7 +36,7 @@ test("a wrong pallet turns the open shipment to Do not close until it is unloade
 
   await feed.postEvent({ type: "loaded", wmsId: wrongWmsId, dock });
   await expect(getVerdict(page, "Do not close")).toBeVisible(BEFORE_NEXT_POLL);
-  await expect(page.getByText("On this truck, belongs to SH-5102")).toBeVisible();
+  await expect(page.getByText("Belongs to SH-5102")).toBeVisible();
 
   await feed.postEvent({ type: "unloaded", wmsId: wrongWmsId, dock });
   await expect(getVerdict(page, "Ready to close")).toBeVisible(BEFORE_NEXT_POLL);

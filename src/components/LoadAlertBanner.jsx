@@ -25,7 +25,7 @@ export default function LoadAlertBanner() {
   }
 
   return (
-    <View aria-live="assertive" style={styles.banner}>
+    <View style={styles.banner}>
       <Pressable
         role="button"
         accessibilityHint="Opens the shipment"

@@ -13,6 +13,10 @@ export function isAtLoadingStage({ status, isAtDock }) {
   return isAtDock || status === "loading";
 }
 
+export function isSameDock(firstDock, secondDock) {
+  return firstDock.trim().toLowerCase() === secondDock.trim().toLowerCase();
+}
+
 export function isDismissible({ type }) {
   return DISMISSIBLE_TYPES.includes(type);
 }

@@ -27,14 +27,14 @@ export function describeDiscrepancy(discrepancy, viewedShipmentId) {
       if (!isAboard) return "Loaded on another truck";
       if (isOwnPallet) return "Still on the truck";
       return shipmentNumber
-        ? `On this truck, belongs to ${shipmentNumber}`
-        : "On this truck, not on any shipment";
+        ? `On this truck\nBelongs to ${shipmentNumber}`
+        : "On this truck\nNot on any shipment";
     case "unknown_marker":
-      return "On this truck, not in the WMS";
+      return "On this truck\nNot in the WMS";
     case "damaged":
       return "Has an open damage report";
     default:
-      return isOwnPallet ? "Not on the truck" : `Not on the truck, belongs to ${shipmentNumber}`;
+      return isOwnPallet ? "Not on the truck" : `Not on the truck\nBelongs to ${shipmentNumber}`;
   }
 }
 

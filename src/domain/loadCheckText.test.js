@@ -4,12 +4,12 @@ const OWN_PALLET = { shipmentId: "A", shipmentNumber: "SH-1" };
 const OTHER_PALLET = { shipmentId: "B", shipmentNumber: "SH-2" };
 
 it.each([
-  ["On this truck, belongs to SH-2", { type: "wrong_truck", isAboard: true, ...OTHER_PALLET }],
-  ["On this truck, not on any shipment", { type: "wrong_truck", isAboard: true }],
+  ["On this truck\nBelongs to SH-2", { type: "wrong_truck", isAboard: true, ...OTHER_PALLET }],
+  ["On this truck\nNot on any shipment", { type: "wrong_truck", isAboard: true }],
   ["Loaded on another truck", { type: "wrong_truck", isAboard: false, ...OWN_PALLET }],
   ["Still on the truck", { type: "wrong_truck", isAboard: true, ...OWN_PALLET }],
   ["Not on the truck", { type: "missing", ...OWN_PALLET }],
-  ["Not on the truck, belongs to SH-2", { type: "missing", ...OTHER_PALLET }],
+  ["Not on the truck\nBelongs to SH-2", { type: "missing", ...OTHER_PALLET }],
 ])("describes a discrepancy as %j", (expectedText, discrepancy) => {
   expect(describeDiscrepancy(discrepancy, "A")).toBe(expectedText);
 });

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from "react";
+import { AccessibilityInfo } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { describeAlert } from "@/domain/loadCheckText";
 import { useDevice } from "@/hooks/useDependencies";
 import { usePollingInterval } from "@/hooks/usePollingInterval";
 import { useRemoteData } from "@/hooks/useRemoteData";
@@ -22,7 +24,7 @@ export function useLoadAlerts() {
   };
 }
 
-/** Keeps the site's alerts loaded, and gives haptic feedback when one appears. Mount it once. */
+/** Keeps the site's alerts loaded, and signals each one that appears. Mount it once. */
 export function useLoadAlertMonitor() {
   const { haptics } = useDevice();
   const pollingInterval = usePollingInterval(useSelector(selectIsSocketInterrupted));
@@ -33,8 +35,10 @@ export function useLoadAlertMonitor() {
   const { alerts } = useLoadAlerts();
   const previousIdsRef = useRef([]);
   useEffect(() => {
-    const ids = getDiscrepancyIds(alerts);
-    if (ids.some((id) => !previousIdsRef.current.includes(id))) haptics.notifyError();
-    previousIdsRef.current = ids;
+    const newAlert = alerts.find((alert) => !previousIdsRef.current.includes(alert.discrepancyId));
+    previousIdsRef.current = getDiscrepancyIds(alerts);
+    if (!newAlert) return;
+    haptics.notifyError();
+    AccessibilityInfo.announceForAccessibility(describeAlert(newAlert).title);
   }, [alerts, haptics]);
 }

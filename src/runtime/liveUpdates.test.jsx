@@ -1,9 +1,13 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAssetEvent, buildShipment, getPastInstant } from "../../dev/fakeApi/recordBuilders";
 import { disconnectSocket, publishChanges } from "../../dev/testing/liveUpdates";
 import { listRequests, pressTab } from "../../dev/testing/queries";
 import { renderApp } from "../../dev/testing/renderApp";
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 async function renderShipmentList() {
   const app = await renderApp();
@@ -11,8 +15,8 @@ async function renderShipmentList() {
   return app;
 }
 
-function addShipment({ fakeApi: { records } }) {
-  const shipment = buildShipment({ siteId: records.sites[0].id, number: "SH-5000" });
+function addShipment({ fakeApi: { records } }, number = "SH-5000") {
+  const shipment = buildShipment({ siteId: records.sites[0].id, number });
   records.shipments.push(shipment);
   return shipment;
 }
@@ -79,6 +83,21 @@ it("keeps the order of a scrolled list while its rows change", async () => {
   await screen.findByText(/Oslo/);
 
   expect(screen.getAllByText(/^SH-\d+$/).at(-1)).toHaveTextContent(lastShipment.number);
+});
+
+it("loads the next page that was requested during a live refetch", async () => {
+  const app = await renderShipmentList();
+  const shipments = Array.from({ length: 50 }, (_, index) => addShipment(app, `SH-6${index}`));
+  await publishChanges(app, { shipments });
+  await screen.findByText("SH-60");
+  app.fakeApi.switches.latencyMs = 2000;
+  await publishChanges(app, { shipments });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  await fireEvent(screen.getByLabelText("Shipment list"), "endReached");
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(listRequests(app, "/shipments").at(-1).query.cursor).toBe("50");
 });
 
 it("catches up with changes that it missed while disconnected", async () => {

@@ -10,7 +10,7 @@ export default function FeedHealthMenu() {
       <MenuRow
         icon="pulse-outline"
         label="Feed health"
-        detail="When the WMS and each camera last sent data"
+        detail="The WMS and the dock cameras"
         onPress={() => navigation.navigate("FeedHealth")}
       />
     </MenuGroup>

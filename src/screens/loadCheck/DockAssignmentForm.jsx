@@ -55,7 +55,7 @@ export default function DockAssignmentForm({ shipment }) {
         <Text style={textStyles.title}>{describeDockAssignment(shipment, formatRecentTime)}</Text>
       </Card>
       <DockChangeTabs control={control} hasAssignment={shipment.dock !== null} />
-      <DockField control={control} siteId={shipment.siteId} />
+      <DockField control={control} shipment={shipment} />
       {!startsNow && <StartTimeFields control={control} validateStartTime={validateStartTime} />}
       <DiscardChangesDialog hasChanges={isDirty && !isSubmitSuccessful} />
     </FormScreen>

@@ -7,7 +7,7 @@ const FIRST_ASSIGNMENT_OPTIONS = [
   {
     value: true,
     label: "Arrived now",
-    hint: "Loads at this dock count for this truck from now on.",
+    hint: "Loads of the last 30 minutes count too, if the dock was free.",
   },
   {
     value: false,

@@ -5,19 +5,30 @@ import Chip from "@/components/Chip";
 import ChipRow from "@/components/ChipRow";
 import TextField from "@/components/TextField";
 import { spacing } from "@/designTokens";
+import { isSameDock } from "@/domain/loadCheck";
 import { useFeedStatuses } from "@/hooks/useFeedStatuses";
+import { useShipments } from "@/hooks/useShipments";
 
 const MAX_DOCK_LENGTH = 50;
 const DOCK_RULES = { validate: (dock) => dock.trim() !== "" || "Enter the dock" };
 
+/** Returns what the supervisor should know before choosing `dock`. */
+function getDockHint(dock, cameraDocks, otherShipmentsAtDocks) {
+  if (dock.trim() === "") return undefined;
+  const occupant = otherShipmentsAtDocks.find((shipment) => isSameDock(shipment.dock, dock));
+  if (occupant)
+    return `${occupant.number} is at this dock. It loses the dock unless it is the same truck.`;
+  const hasNoCamera = cameraDocks.length > 0 && !cameraDocks.some((name) => isSameDock(name, dock));
+  return hasNoCamera ? "No camera reports from a dock with this name." : undefined;
+}
+
 /** A dock name, with the docks that have a camera as shortcuts. */
-export default function DockField({ control, siteId }) {
+export default function DockField({ control, shipment }) {
   const { field, fieldState } = useController({ control, name: "dock", rules: DOCK_RULES });
-  const { data: feeds = [] } = useFeedStatuses(siteId);
+  const { data: feeds = [] } = useFeedStatuses(shipment.siteId);
+  const { data: shipmentsAtDocks = [] } = useShipments({ siteId: shipment.siteId, atDock: true });
   const cameraDocks = feeds.map(({ dock }) => dock).filter(Boolean);
-  const normalizedValue = field.value.trim().toLowerCase();
-  const selectedDock = cameraDocks.find((dock) => dock.toLowerCase() === normalizedValue);
-  const isDockWithoutCamera = normalizedValue !== "" && cameraDocks.length > 0 && !selectedDock;
+  const otherShipments = shipmentsAtDocks.filter(({ id }) => id !== shipment.id);
 
   return (
     <View style={styles.field}>
@@ -26,7 +37,8 @@ export default function DockField({ control, siteId }) {
         value={field.value}
         onChangeText={field.onChange}
         error={fieldState.error?.message}
-        hint={isDockWithoutCamera ? "No camera reports from a dock with this name." : undefined}
+        hint={getDockHint(field.value, cameraDocks, otherShipments)}
+        placeholder="Name on the door"
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={MAX_DOCK_LENGTH}
@@ -39,7 +51,7 @@ export default function DockField({ control, siteId }) {
               key={dock}
               label={dock}
               icon="videocam-outline"
-              isSelected={dock === selectedDock}
+              isSelected={isSameDock(dock, field.value)}
               onPress={() => field.onChange(dock)}
             />
           ))}

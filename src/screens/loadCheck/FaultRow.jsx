@@ -30,7 +30,8 @@ export default function FaultRow({ fault, shipment }) {
         <Button
           label="Dismiss with a note"
           accessibilityLabel={`Dismiss with a note: ${getPalletName(fault)}`}
-          variant="secondary"
+          variant="text"
+          style={styles.dismissButton}
           onPress={() => navigation.navigate("DismissDiscrepancy", { fault, shipmentId, siteId })}
         />
       )}
@@ -39,5 +40,7 @@ export default function FaultRow({ fault, shipment }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.md, padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  row: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  // The margins cancel the button's padding, so that its label lines up with the text above.
+  dismissButton: { alignSelf: "flex-start", marginLeft: -spacing.md, marginBottom: -spacing.md },
 });

@@ -25,16 +25,11 @@ export default function FaultSummary({ fault, shipmentId, siteId, onPress }) {
     caption: location,
   };
 
-  const description = (
-    <>
+  const heading = (
+    <View style={styles.text}>
       <Tag label={getDiscrepancyLabel(fault.type)} tone="danger" />
-      <View style={styles.nameRow}>
-        <Text style={styles.name}>{getPalletName(fault)}</Text>
-        {onPress && <Icon name="chevron-forward" color={colors.textMuted} />}
-      </View>
-      <Text style={textStyles.body}>{describeDiscrepancy(fault, shipmentId)}</Text>
-      <Text style={textStyles.secondary}>{location}</Text>
-    </>
+      <Text style={textStyles.title}>{getPalletName(fault)}</Text>
+    </View>
   );
 
   return (
@@ -43,31 +38,38 @@ export default function FaultSummary({ fault, shipmentId, siteId, onPress }) {
         <Pressable
           role="button"
           onPress={onPress}
-          style={({ pressed }) => [styles.description, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.line, pressed && styles.pressed]}
         >
-          {description}
+          {heading}
+          <Icon name="chevron-forward" color={colors.textMuted} />
         </Pressable>
       ) : (
-        <View accessible style={styles.description}>
-          {description}
+        <View accessible style={styles.line}>
+          {heading}
         </View>
       )}
-      {frame.path && (
-        <Thumbnail
-          path={fault.frameThumbUrl ?? frame.path}
-          label={frame.label}
-          onPress={() => setIsFrameOpen(true)}
-        />
-      )}
+      <View style={styles.line}>
+        {frame.path && (
+          <Thumbnail
+            path={fault.frameThumbUrl ?? frame.path}
+            label={frame.label}
+            onPress={() => setIsFrameOpen(true)}
+          />
+        )}
+        <View accessible style={styles.text}>
+          <Text style={styles.description}>{describeDiscrepancy(fault, shipmentId)}</Text>
+          <Text style={textStyles.secondary}>{location}</Text>
+        </View>
+      </View>
       {isFrameOpen && <PhotoViewer photos={[frame]} onClose={() => setIsFrameOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", gap: spacing.md },
-  description: { flex: 1, gap: spacing.xs },
+  summary: { gap: spacing.sm },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  description: { ...textStyles.body, lineHeight: 22 },
   pressed: { opacity: PRESSED_OPACITY },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 2 },
-  name: { ...textStyles.title, flexShrink: 1 },
 });

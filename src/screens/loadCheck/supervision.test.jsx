@@ -74,6 +74,15 @@ describe("docks", () => {
     expect(await saveDock(app)).toEqual({ dock: "D3", startedAt: "2026-01-14T22:50:00.000Z" });
   });
 
+  it("warns before taking another truck's dock", async () => {
+    shipment = fakeApi.records.shipments[1];
+    const app = await openDockForm();
+
+    await app.user.paste(screen.getByLabelText("Dock"), "d3");
+
+    expect(await screen.findByText(/^SH-1042 is at this dock/)).toBeOnTheScreen();
+  });
+
   it("blocks a start in the future", async () => {
     const app = await openDockForm();
 
