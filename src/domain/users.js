@@ -20,7 +20,7 @@ export function getSharedSites(admin, siteIds) {
   return admin.sites.filter((site) => siteIds.includes(site.id));
 }
 
-/** Returns the `values` that differ from `user`, so that a save does not undo another admin's edit. */
+/** Returns the `values` that differ from `user`, so a save keeps another admin's edits. */
 export function getUserChanges(user, values) {
   const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(user[name]);
   return Object.fromEntries(Object.entries(values).filter(isChanged));

@@ -1,4 +1,4 @@
-import { canEditUser, getInitials, getUserStatus } from "@/domain/users";
+import { canEditUser, getAccessLoss, getInitials, getUserStatus } from "@/domain/users";
 
 describe("getUserStatus", () => {
   it.each([
@@ -17,6 +17,20 @@ describe("canEditUser", () => {
 
   it("refuses a user who also has another site", () => {
     expect(canEditUser({ siteIds: ["a"] }, { siteIds: ["a", "b"] })).toBe(false);
+  });
+});
+
+describe("getAccessLoss", () => {
+  const admin = { id: "admin", sites: [{ id: "a" }, { id: "b" }] };
+
+  it.each([
+    [{ id: "other", role: "operator", siteIds: ["a"] }, null],
+    [{ id: "other", role: "operator", siteIds: ["c"] }, "allSharedSites"],
+    [{ id: "admin", role: "admin", siteIds: ["a", "b"] }, null],
+    [{ id: "admin", role: "admin", siteIds: ["a"] }, "ownAccess"],
+    [{ id: "admin", role: "operator", siteIds: ["a", "b"] }, "ownAccess"],
+  ])("maps %j to %s", (editedUser, expected) => {
+    expect(getAccessLoss(admin, editedUser)).toBe(expected);
   });
 });
 

@@ -5,9 +5,9 @@ import { inputStyles } from "@/components/inputStyles";
 import { colors } from "@/designTokens";
 
 /** Frames ChoiceRow children as one form field. */
-export default function ChoiceGroup({ role, label, error, hint, children }) {
+export default function ChoiceGroup({ role, label, error, children }) {
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error}>
       <View
         role={role}
         aria-label={label}

@@ -6,7 +6,7 @@ import Card from "@/components/Card";
 import ConfirmDialog from "@/components/ConfirmDialog";
 import IconButton from "@/components/IconButton";
 import Notice from "@/components/Notice";
-import { radii, spacing, textStyles } from "@/designTokens";
+import { colors, radii, spacing, textStyles } from "@/designTokens";
 import { useDamageTypeActions } from "@/hooks/useDamageTypes";
 import { useRequestState } from "@/hooks/useRequestState";
 import DamageTypeSheet from "@/screens/admin/DamageTypeSheet";
@@ -30,7 +30,8 @@ export default function DamageTypeRow({ damageType: { id, label, active } }) {
       <View style={styles.row}>
         <Text style={styles.label}>{label}</Text>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
+          color={colors.textSecondary}
           label={`Rename ${label}`}
           onPress={() => setIsRenaming(true)}
         />

@@ -14,9 +14,10 @@ import {
 import { useSession } from "@/hooks/useSession";
 import { useUserActions } from "@/hooks/useUsers";
 import { setServerErrors } from "@/lib/formErrors";
-import ActivationButton from "@/screens/admin/ActivationButton";
+import DeactivateButton from "@/screens/admin/DeactivateButton";
 import NameField from "@/screens/admin/NameField";
 import PendingInvitation from "@/screens/admin/PendingInvitation";
+import ReactivateButton from "@/screens/admin/ReactivateButton";
 import RoleField from "@/screens/admin/RoleField";
 import SitesField from "@/screens/admin/SitesField";
 import UserFormScreen from "@/screens/admin/UserFormScreen";
@@ -45,6 +46,7 @@ export default function EditUserForm({ user }) {
     resetOptions: { keepDirtyValues: true },
   });
   const isEditable = canEditUser(admin, user);
+  const status = getUserStatus(user);
 
   const saveChanges = form.handleSubmit(async (values) => {
     setAccessLoss(null);
@@ -71,8 +73,8 @@ export default function EditUserForm({ user }) {
     >
       <Card>
         <UserSummary user={user} />
-        {isEditable && getUserStatus(user) === "invited" && <PendingInvitation user={user} />}
-        {isEditable && user.id !== admin.id && <ActivationButton user={user} />}
+        {isEditable && status === "invited" && <PendingInvitation user={user} />}
+        {isEditable && status === "deactivated" && <ReactivateButton user={user} />}
       </Card>
       {isEditable ? (
         <>
@@ -89,6 +91,12 @@ export default function EditUserForm({ user }) {
         control={form.control}
         sites={isEditable ? admin.sites : getSharedSites(admin, user.siteIds)}
       />
+      {isEditable && user.active && user.id !== admin.id && (
+        <DeactivateButton
+          user={user}
+          onDeactivated={() => setConfirmation(`${user.displayName} is deactivated.`)}
+        />
+      )}
       {accessLoss && (
         <ConfirmDialog
           isVisible

@@ -56,7 +56,7 @@ it("deactivates a user after a confirmation", async () => {
   await pressButton(app, "Deactivate");
   await pressButton(app, "Yes, deactivate");
 
-  expect(await screen.findByRole("button", { name: "Reactivate" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Omar Haddad.*Deactivated/ })).toBeOnTheScreen();
   expect(record.active).toBe(false);
 });
 

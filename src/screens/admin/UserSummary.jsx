@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
 
+import Avatar from "@/components/Avatar";
 import SplitRow from "@/components/SplitRow";
 import StatusTag from "@/components/StatusTag";
-import { colors, radii, spacing, textStyles } from "@/designTokens";
+import { spacing, textStyles } from "@/designTokens";
 import { getStatusLabel } from "@/domain/statuses";
 import { joinDetails } from "@/domain/text";
 import { getInitials, getSharedSites, getUserStatus } from "@/domain/users";
@@ -16,11 +17,7 @@ export default function UserSummary({ user }) {
 
   return (
     <View style={styles.summary}>
-      <View aria-hidden style={[styles.avatar, isActive && styles.activeAvatar]}>
-        <Text allowFontScaling={false} style={[styles.initials, isActive && styles.activeInitials]}>
-          {getInitials(user.displayName)}
-        </Text>
-      </View>
+      <Avatar displayName={user.displayName} isMuted={!isActive} />
       <View style={styles.text}>
         <SplitRow>
           <Text style={styles.name}>
@@ -39,17 +36,6 @@ export default function UserSummary({ user }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  avatar: {
-    width: 44,
-    height: 44,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.control,
-    backgroundColor: colors.inset,
-  },
-  activeAvatar: { backgroundColor: colors.primary },
-  initials: { ...textStyles.bodyStrong, color: colors.textSecondary },
-  activeInitials: { color: colors.onPrimary },
   text: { flex: 1, gap: 2 },
   name: { ...textStyles.bodyStrong, flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
 
+import Avatar from "@/components/Avatar";
 import Card from "@/components/Card";
-import Icon from "@/components/Icon";
 import KeyValueRow from "@/components/KeyValueRow";
-import { colors, radii, spacing, textStyles } from "@/designTokens";
+import { colors, spacing, textStyles } from "@/designTokens";
 import { getStatusLabel } from "@/domain/statuses";
 import { useSession } from "@/hooks/useSession";
 
@@ -12,9 +12,7 @@ export default function AccountCard() {
   return (
     <Card>
       <View style={styles.identity}>
-        <View style={styles.avatar}>
-          <Icon name="person" size={26} color={colors.onPrimary} />
-        </View>
+        <Avatar displayName={user.displayName} />
         <View style={styles.text}>
           <Text style={textStyles.heading}>{user.displayName}</Text>
           <Text style={textStyles.secondary}>{user.email}</Text>
@@ -35,14 +33,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
-  },
-  avatar: {
-    width: 56,
-    height: 56,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.card,
-    backgroundColor: colors.primary,
   },
   text: { flex: 1, gap: 2 },
 });

@@ -19,7 +19,7 @@ body {
   min-height: 100dvh;
   background: var(--text);
   color: var(--text);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, "Segoe UI", Roboto, sans-serif;
   line-height: 1.4;
   overflow-wrap: anywhere;
 }
@@ -118,6 +118,10 @@ button:active {
 .errorlist {
   color: var(--danger);
   font-weight: 600;
+}
+
+.errorlist + .helptext {
+  display: none;
 }
 
 @media (min-width: 600px) {

@@ -6,38 +6,25 @@ import Notice from "@/components/Notice";
 import { useRequestState } from "@/hooks/useRequestState";
 import { useUserActions } from "@/hooks/useUsers";
 
-export default function ActivationButton({ user }) {
+export default function DeactivateButton({ user, onDeactivated }) {
   const { updateUser } = useUserActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [{ isPending, error }, setActive] = useRequestState((active) =>
-    updateUser(user.id, { active }),
-  );
-
-  function deactivateUser() {
+  const [{ isPending, error }, deactivateUser] = useRequestState(async () => {
     setIsConfirming(false);
-    setActive(false);
-  }
+    await updateUser(user.id, { active: false });
+    onDeactivated();
+  });
 
   return (
     <>
       {error && <Notice message={error.message} />}
-      {user.active ? (
-        <Button
-          label="Deactivate"
-          variant="danger"
-          icon="ban-outline"
-          isLoading={isPending}
-          onPress={() => setIsConfirming(true)}
-        />
-      ) : (
-        <Button
-          label="Reactivate"
-          variant="secondary"
-          icon="refresh-outline"
-          isLoading={isPending}
-          onPress={() => setActive(true)}
-        />
-      )}
+      <Button
+        label="Deactivate"
+        variant="danger"
+        icon="ban-outline"
+        isLoading={isPending}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Deactivate ${user.displayName}?`}
