@@ -41,7 +41,7 @@ def sample_blocks(image: np.ndarray) -> list[np.ndarray]:
 
 
 def compute_texture_map(image: np.ndarray) -> np.ndarray:
-    """Returns a score for each cell of CELL_SIZE by CELL_SIZE pixels."""
+    """Returns a score for each cell of CELL_SIZE by CELL_SIZE pixels, less the last column."""
     top_left, top_right, bottom_left, bottom_right = sample_blocks(image)
     neighbor_pairs = [
         (top_left, top_right),
@@ -56,12 +56,24 @@ def compute_texture_map(image: np.ndarray) -> np.ndarray:
     return cv2.blur(cv2.erode(isotropic, np.ones((3, 3), np.uint8)), (3, 3))
 
 
-def compute_motion_mask(image: np.ndarray, previous_image: np.ndarray) -> np.ndarray:
-    return cv2.blur(cv2.absdiff(image, previous_image), (5, 5)) >= MIN_MOTION_LEVEL
+def compute_motion_mask(pyramid: Pyramid, previous: Pyramid | None, cell_size: int) -> np.ndarray:
+    """Returns 1 for each cell that changed since previous, or for all without it."""
+    image = pyramid.images[cell_size]
+    if previous is None:
+        return np.ones_like(image)
+    change = cv2.blur(cv2.absdiff(image, previous.images[cell_size]), (5, 5))
+    return (change >= MIN_MOTION_LEVEL).view(np.uint8)
 
 
-def has_motion(pyramid: Pyramid, previous: Pyramid) -> bool:
-    return bool(compute_motion_mask(pyramid.images[16], previous.images[16]).any())
+def compute_scores(pyramid: Pyramid, previous: Pyramid | None, factor: int) -> np.ndarray:
+    """Returns the texture map, computed only within the bounding box of the motion."""
+    scores = compute_motion_mask(pyramid, previous, factor * CELL_SIZE)
+    x, y, width, height = cv2.boundingRect(scores)
+    if width > 1:
+        left, top, right, bottom = (edge * CELL_SIZE for edge in (x, y, x + width, y + height))
+        texture = compute_texture_map(pyramid.images[factor][top:bottom, left:right])
+        scores[y : y + height, x : x + width - 1] *= texture
+    return scores
 
 
 def find_peaks(scores: np.ndarray, cell_size: int) -> Iterator[Candidate]:
@@ -84,12 +96,8 @@ def find_peaks(scores: np.ndarray, cell_size: int) -> Iterator[Candidate]:
 
 def find_candidates(pyramid: Pyramid, previous: Pyramid | None = None) -> Iterator[Candidate]:
     """Yields candidates by descending score. With previous, only those that moved since."""
-    peak_iterators = []
-    for factor in SEARCH_FACTORS:
-        cell_size = factor * CELL_SIZE
-        scores = compute_texture_map(pyramid.images[factor])
-        if previous:
-            is_moving = compute_motion_mask(pyramid.images[cell_size], previous.images[cell_size])
-            scores *= is_moving[:, : scores.shape[1]]
-        peak_iterators.append(find_peaks(scores, cell_size))
-    yield from heapq.merge(*peak_iterators, key=lambda candidate: -candidate.score)
+    peak_iterators = [
+        find_peaks(compute_scores(pyramid, previous, factor), factor * CELL_SIZE)
+        for factor in SEARCH_FACTORS
+    ]
+    return iter(heapq.merge(*peak_iterators, key=lambda candidate: -candidate.score))

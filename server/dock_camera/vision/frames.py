@@ -4,6 +4,7 @@ Coordinates are pixels of the full-size frame as a player shows it, from its top
 """
 
 import math
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 import av
@@ -26,6 +27,9 @@ class Region:
 
     def contains(self, point: np.ndarray) -> bool:
         return math.dist(self.center, point) < self.size / math.sqrt(2)
+
+    def is_centered_in(self, regions: Iterable["Region"]) -> bool:
+        return any(region.contains(self.center) for region in regions)
 
 
 @dataclass(frozen=True)

@@ -95,7 +95,7 @@ class SymbolReader:
         known_regions: Iterable[Region] = (),
     ) -> list[Symbol]:
         """Decodes candidates, best first, except those that lie in known_regions."""
-        symbols = []
+        symbols: list[Symbol] = []
         excluded_regions = list(known_regions)
         failure_count = 0
         best_score = 0.0
@@ -104,13 +104,13 @@ class SymbolReader:
             is_weak = candidate.score < best_score * WEAK_SCORE_RATIO
             if failure_count >= (MAX_WEAK_FAILURE_COUNT if is_weak else MAX_FAILURE_COUNT):
                 break
-            if any(region.contains(candidate.center) for region in excluded_regions):
+            if candidate.is_centered_in(excluded_regions):
                 continue
 
             symbol = decode_region(luma, candidate)
             if symbol is None and not is_weak and failure_count < MAX_RETRY_COUNT:
                 symbol = next(self.retries)(luma, candidate)
-            if symbol:
+            if symbol and not symbol.is_centered_in(symbols):
                 symbols.append(symbol)
                 excluded_regions.append(symbol)
             else:

@@ -11,7 +11,7 @@ from dataclasses import dataclass, field
 
 import numpy as np
 
-from dock_camera.vision.candidates import find_candidates, has_motion
+from dock_camera.vision.candidates import find_candidates
 from dock_camera.vision.frames import Pyramid, Region, build_pyramid
 from dock_camera.vision.symbols import Symbol, SymbolReader, decode_region
 from dock_camera.vision.track import Track
@@ -110,8 +110,6 @@ class MarkerTracker:
         if previous and pyramid.time_sec - previous.time_sec < SEARCH_INTERVAL_SEC:
             return []
         self.searched_pyramid = pyramid
-        if previous and not has_motion(pyramid, previous):
-            return []
         candidates = find_candidates(pyramid, previous)
         return self.reader.read_symbols(luma, candidates, frame.regions_by_code.values())
 
