@@ -1913,12 +1913,10 @@ components:
           type: array
           items:
             type: string
-          readOnly: true
         thumbUrls:
           type: array
           items:
             type: string
-          readOnly: true
         status:
           enum:
           - draft

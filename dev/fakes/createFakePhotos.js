@@ -4,7 +4,7 @@ export function createFakePhotos() {
   return {
     deletedUris,
     resizePhoto: async (uri) => `${uri}.resized`,
-    async deletePhoto(uri) {
+    deletePhoto(uri) {
       deletedUris.push(uri);
     },
   };

@@ -1,3 +1,5 @@
+from functools import cached_property
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
@@ -64,11 +66,22 @@ class DamageReport(UuidModel):
             models.Index(fields=["site", "status", "created_at", "id"], name="report_status"),
         ]
 
-    @property
+    @cached_property
     def received_photos(self) -> list["DamagePhoto"]:
         """The declared photos that have arrived, in the order of photo_ids."""
         photos_by_id = {photo.external_id: photo for photo in self.photos.all()}
         return [photos_by_id[photo_id] for photo_id in self.photo_ids if photo_id in photos_by_id]
+
+    @cached_property
+    def photo_urls(self) -> list[str]:
+        return [
+            f"/damage-reports/{self.id}/photos/{photo.external_id}"
+            for photo in self.received_photos
+        ]
+
+    @property
+    def thumb_urls(self) -> list[str]:
+        return [f"{url}/thumbnail" for url in self.photo_urls]
 
     @property
     def resolved_note(self) -> str | None:
@@ -100,10 +113,6 @@ class DamagePhoto(UuidModel):
                 fields=["received_at"], condition=Q(thumbnail=""), name="photo_without_thumbnail"
             )
         ]
-
-    @property
-    def url(self) -> str:
-        return f"/damage-reports/{self.report_id}/photos/{self.external_id}"
 
 
 class ReportStatusChange(models.Model):

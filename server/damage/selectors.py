@@ -1,4 +1,4 @@
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import F, Prefetch, Q, QuerySet
 
 from accounts.models import User
 from damage.models import DamageReport, ReportStatus, ReportStatusChange
@@ -10,7 +10,11 @@ def filter_visible_reports(reports: QuerySet[DamageReport], user: User) -> Query
 
 
 def get_reports_with_details() -> QuerySet[DamageReport]:
-    history = Prefetch("history", ReportStatusChange.objects.select_related("user"))
-    return DamageReport.objects.select_related(
-        "asset", "shipment", "type", "created_by"
-    ).prefetch_related("photos", history)
+    """Returns reports with what DamageReportSerializer reads from their related rows."""
+    history = ReportStatusChange.objects.annotate(user_name=F("user__display_name"))
+    return DamageReport.objects.annotate(
+        wms_id=F("asset__wms_id"),
+        shipment_number=F("shipment__number"),
+        type_label=F("type__label"),
+        created_by_name=F("created_by__display_name"),
+    ).prefetch_related("photos", Prefetch("history", history))

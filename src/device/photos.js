@@ -20,7 +20,9 @@ export const photos = {
   },
 
   /** Deletes a file that the camera or resizePhoto wrote. */
-  async deletePhoto(uri) {
-    new File(uri).delete();
+  deletePhoto(uri) {
+    const file = new File(uri);
+    // The system can clear the cache directory at any time.
+    if (file.exists) file.delete();
   },
 };

@@ -11,8 +11,9 @@
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const REFUSAL_STATUSES = [403, 422];
+const SITE_ACCESS_MESSAGE = "You no longer have access to its site. Ask your administrator.";
+const MAX_ATTEMPTS = RETRY_DELAYS_MS.length + 1;
 
-export const MAX_ATTEMPTS = RETRY_DELAYS_MS.length + 1;
 export const UNREACHABLE_RETRY_DELAY_MS = 10_000;
 
 export function createUploadJob(report) {
@@ -31,7 +32,8 @@ export function getUnsentReport(job) {
 
 /** Returns `job` after an upload that ended in `error`, and the delay before its next upload. */
 export function applyUploadFailure(job, error) {
-  const lastError = { message: error.message, fields: error.fields ?? {} };
+  const message = error.code === "not_found" ? SITE_ACCESS_MESSAGE : error.message;
+  const lastError = { message, fields: error.fields ?? {} };
 
   // Wi-Fi without a route to the server is time offline, so it uses no attempt either.
   if (error.status === null || error.isRefreshFailure) {

@@ -32,8 +32,8 @@ export function useUploadActions() {
   const dependencies = useDependencies();
   return {
     submitReport: (report) => submitReport(dependencies, report),
-    discardReport: (report) => discardReport(dependencies, report),
-    retryUpload: (report) => dependencies.store.dispatch(retryRequested(report.id)),
+    discardReport: (reportId) => discardReport(dependencies, reportId),
+    retryUpload: (reportId) => dependencies.store.dispatch(retryRequested(reportId)),
   };
 }
 

@@ -1,8 +1,6 @@
 import { api } from "@/services/api";
 import { defineCompleteList, getListTags } from "@/services/endpointHelpers";
 
-const invalidateOnSuccess = (damageType) => (damageType ? ["DamageType"] : []);
-
 export const damageTypesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listDamageTypes: build.query(
@@ -13,11 +11,11 @@ export const damageTypesApi = api.injectEndpoints({
     ),
     createDamageType: build.mutation({
       query: (data) => ({ url: "/damage-types", method: "POST", data }),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: (damageType) => (damageType ? ["DamageType"] : []),
     }),
     updateDamageType: build.mutation({
       query: ({ id, ...data }) => ({ url: `/damage-types/${id}`, method: "PATCH", data }),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: (damageType) => (damageType ? ["DamageType", "DamageReport"] : []),
     }),
   }),
 });

@@ -4,36 +4,37 @@ from django.core.files import File
 from rest_framework import serializers
 
 from core.images import validate_jpeg
+from core.row_serializer import RowSerializer
 from core.serializers import CamelCaseSerializer, SiteQuerySerializer
 from core.uploads import MEGABYTE, check_file_size
-from damage.models import DamageReport, ReportStatus, Severity
+from damage.models import ReportStatus, Severity
 
 MAX_NOTE_LENGTH = 500
 MAX_PHOTO_COUNT = 6
 MAX_PHOTO_SIZE_BYTES = 2 * MEGABYTE
 
 
-class DamageReportHistorySerializer(CamelCaseSerializer):
+class DamageReportHistorySerializer(RowSerializer):
     status = serializers.ChoiceField(ReportStatus.values)
-    user_name = serializers.CharField(source="user.display_name")
+    user_name = serializers.CharField()
     at = serializers.DateTimeField()
     note = serializers.CharField()
 
 
-class DamagePhotoSerializer(CamelCaseSerializer):
+class DamagePhotoSerializer(RowSerializer):
     id = serializers.UUIDField(source="external_id")
     sha256 = serializers.CharField()
 
 
-class DamageReportSerializer(CamelCaseSerializer):
+class DamageReportSerializer(RowSerializer):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     asset_id = serializers.UUIDField()
-    wms_id = serializers.CharField(source="asset.wms_id")
+    wms_id = serializers.CharField()
     shipment_id = serializers.UUIDField(allow_null=True)
-    shipment_number = serializers.CharField(source="shipment.number", allow_null=True)
+    shipment_number = serializers.CharField(allow_null=True)
     type_id = serializers.UUIDField()
-    type_label = serializers.CharField(source="type.label")
+    type_label = serializers.CharField()
     severity = serializers.ChoiceField(Severity.values)
     note = serializers.CharField()
     photos = DamagePhotoSerializer(
@@ -41,21 +42,15 @@ class DamageReportSerializer(CamelCaseSerializer):
         many=True,
         help_text="The photos that have arrived, in the order of photoUrls and thumbUrls.",
     )
-    photo_urls = serializers.SerializerMethodField()
-    thumb_urls = serializers.SerializerMethodField()
+    photo_urls = serializers.ListField(child=serializers.CharField())
+    thumb_urls = serializers.ListField(child=serializers.CharField())
     status = serializers.ChoiceField(ReportStatus.values)
     created_by = serializers.UUIDField(source="created_by_id")
-    created_by_name = serializers.CharField(source="created_by.display_name")
+    created_by_name = serializers.CharField()
     created_at = serializers.DateTimeField()
     received_at = serializers.DateTimeField()
     resolved_note = serializers.CharField(allow_null=True)
     history = DamageReportHistorySerializer(many=True)
-
-    def get_photo_urls(self, report: DamageReport) -> list[str]:
-        return [photo.url for photo in report.received_photos]
-
-    def get_thumb_urls(self, report: DamageReport) -> list[str]:
-        return [f"{photo.url}/thumbnail" for photo in report.received_photos]
 
 
 class DamageReportQuerySerializer(SiteQuerySerializer):

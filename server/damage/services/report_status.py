@@ -23,7 +23,8 @@ def record_status(report: DamageReport, status: str, user: User, note: str = "")
 
 def submit_if_complete(report: DamageReport) -> None:
     """Submits a draft whose declared photos have all arrived. The caller holds lock_site."""
-    if report.status == ReportStatus.DRAFT and len(report.received_photos) == len(report.photo_ids):
+    received_count = report.photos.filter(external_id__in=report.photo_ids).count()
+    if report.status == ReportStatus.DRAFT and received_count == len(report.photo_ids):
         add_damage_event(report.asset, report.id, report.created_at, report.shipment_id)
         record_status(report, ReportStatus.SUBMITTED, report.created_by)
 

@@ -5,6 +5,7 @@ from damage.tests.report_requests import (
     post_report,
     submit_report,
 )
+from shipping.tests.feed import get_time
 
 
 def get_asset_status(client, asset):
@@ -13,11 +14,6 @@ def get_asset_status(client, asset):
 
 def list_events(client, asset):
     return client.get(f"/assets/{asset.id}/events").json()["results"]
-
-
-def post_event(wms_client, asset, event_type):
-    event = {"eventId": "1", "wmsId": asset.wms_id, "type": event_type, "at": "2025-01-08T08:00Z"}
-    wms_client.post("/ingest/events", {"events": [event]})
 
 
 def test_draft_does_not_change_asset(operator_client, asset, body):
@@ -49,8 +45,8 @@ def test_acknowledged_report_keeps_asset_damaged(supervisor_client, asset, repor
     assert get_asset_status(supervisor_client, asset) == "damaged"
 
 
-def test_resolving_last_report_restores_asset_status(supervisor_client, wms_client, asset, body):
-    post_event(wms_client, asset, "staged")
+def test_resolving_last_report_restores_asset_status(supervisor_client, feed, asset, body):
+    feed.post_event(asset.wms_id, "staged", minute=10)
     report = submit_report(supervisor_client, body)
 
     patch_status(supervisor_client, report, "resolved")
@@ -67,9 +63,9 @@ def test_resolving_one_of_two_reports_leaves_asset_damaged(
     assert get_asset_status(supervisor_client, asset) == "damaged"
 
 
-def test_asset_loaded_while_damaged_returns_to_loaded(supervisor_client, wms_client, asset, body):
-    report = submit_report(supervisor_client, body, createdAt="2025-01-08T07:00:00Z")
-    post_event(wms_client, asset, "loaded")
+def test_asset_loaded_while_damaged_returns_to_loaded(supervisor_client, feed, asset, body):
+    report = submit_report(supervisor_client, body, createdAt=get_time(5))
+    feed.post_event(asset.wms_id, "loaded", minute=10)
     assert get_asset_status(supervisor_client, asset) == "damaged"
 
     patch_status(supervisor_client, report, "resolved")

@@ -6,6 +6,7 @@ from django.utils import timezone
 from damage.models import DamageReport
 from damage.tests.factories import DamageTypeFactory
 from damage.tests.report_requests import create_ids, post_photo, post_report, submit_report
+from shipping.tests.feed import get_time
 
 
 def get_refused_fields(response):
@@ -81,20 +82,22 @@ def test_type_of_other_site_is_refused(operator_client, other_site, body):
     assert get_refused_fields(response) == ["typeId"]
 
 
-def test_shipment_without_the_asset_is_refused(operator_client, post_manifest, body):
-    response = post_report(operator_client, body, shipmentId=post_manifest("SH-2", ["LPN2"]))
+def test_shipment_without_the_asset_is_refused(operator_client, feed, body):
+    other_shipment = feed.post_shipment("SH-2", assets=["LPN2"])
+
+    response = post_report(operator_client, body, shipmentId=str(other_shipment.id))
 
     assert get_refused_fields(response) == ["shipmentId"]
 
 
 @pytest.mark.parametrize(
-    ("created_at", "expected_status"), [("2025-01-08T06:59Z", 201), ("2025-01-08T07:01Z", 422)]
+    ("created_at", "expected_status"), [(get_time(9), 201), (get_time(11), 422)]
 )
 def test_former_shipment_is_accepted_only_for_report_made_before_asset_moved(
-    operator_client, post_manifest, asset, body, created_at, expected_status
+    operator_client, feed, asset, body, created_at, expected_status
 ):
     former_id = str(asset.shipment_id)
-    post_manifest("SH-2", [asset.wms_id], at="2025-01-08T07:00:00Z")
+    feed.post_shipment("SH-2", minute=10, assets=[asset.wms_id])
 
     response = post_report(operator_client, body, shipmentId=former_id, createdAt=created_at)
 

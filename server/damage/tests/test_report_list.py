@@ -6,7 +6,6 @@ from django.utils import timezone
 from accounts.tests.factories import UserFactory
 from damage.tests.factories import DamageReportFactory
 from damage.tests.report_requests import patch_status, post_report
-from shipping.models import Asset
 from tests.support.clients import create_user_client
 from tests.support.queries import count_list_queries
 
@@ -23,10 +22,10 @@ def test_list_is_newest_first(operator_client, asset):
 
 
 @pytest.mark.parametrize("name", ["status", "typeId", "assetId", "shipmentId", "createdBy"])
-def test_filter_returns_only_matching_reports(operator_client, post_manifest, report, name):
-    shipment_id = post_manifest("SH-2", ["LPN2"])
+def test_filter_returns_only_matching_reports(operator_client, feed, report, name):
+    shipment = feed.post_shipment("SH-2", assets=["LPN2"])
     expected_id = DamageReportFactory(
-        asset=Asset.objects.get(wms_id="LPN2"), shipment_id=shipment_id, status="resolved"
+        asset=feed.get_asset("LPN2"), shipment=shipment, status="resolved"
     ).id
     value = operator_client.get(f"/damage-reports/{expected_id}").json()[name]
 

@@ -13,7 +13,7 @@ async function storePhotos({ device, store }, storage, reportId, photos) {
   for (const photo of photos.filter(({ id }) => !storedPhotoIds.includes(id))) {
     const resizedUri = await device.photos.resizePhoto(photo.uri);
     await storage.importPhoto(reportId, photo.id, resizedUri);
-    await device.photos.deletePhoto(resizedUri);
+    device.photos.deletePhoto(resizedUri);
   }
 }
 
@@ -57,7 +57,8 @@ export async function submitReport(dependencies, { photos, ...fields }) {
   return currentJob?.status === "refused" ? currentJob.lastError : null;
 }
 
-export async function discardReport({ device, store }, report) {
-  await createJobStorage(device.documentFiles, report.createdBy).removeJob(report.id);
-  store.dispatch(jobDiscarded(report.id));
+export async function discardReport({ device, store }, reportId) {
+  const userId = selectUser(store.getState()).id;
+  await createJobStorage(device.documentFiles, userId).removeJob(reportId);
+  store.dispatch(jobDiscarded(reportId));
 }

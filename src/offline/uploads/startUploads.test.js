@@ -216,6 +216,14 @@ describe("retries", () => {
     expect(phone.listJobs()).toMatchObject([{ status: "delayed", attempts: 0 }]);
   });
 
+  it("explains a 404 as lost access to the site", async () => {
+    phone.fakeApi.failRequests({ ...CREATE_REQUEST, status: 404, body: { code: "not_found" } });
+
+    await phone.submitReport(input);
+
+    expect(phone.listJobs()[0].lastError.message).toMatch(/no longer have access/);
+  });
+
   it("fails with the reason when a photo file is missing", async () => {
     jest.spyOn(phone.device.documentFiles, "exists").mockResolvedValue(false);
     await phone.submitReport(input);

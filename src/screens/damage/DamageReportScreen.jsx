@@ -1,10 +1,10 @@
+import ActionBar from "@/components/ActionBar";
 import MenuGroup from "@/components/MenuGroup";
 import MenuRow from "@/components/MenuRow";
+import Notice from "@/components/Notice";
 import QueryFallback from "@/components/QueryFallback";
 import Screen from "@/components/Screen";
 import ScrollContent from "@/components/ScrollContent";
-import ActionBar from "@/components/ActionBar";
-import Notice from "@/components/Notice";
 import { getStatusTone } from "@/domain/statuses";
 import { joinDetails } from "@/domain/text";
 import { describeUploadJob, isJobStopped } from "@/domain/uploadJobs";

@@ -13,18 +13,13 @@ import DamagePhoto from "@/screens/damage/DamagePhoto";
  */
 export default function PhotoGrid({ photos, columnCount = 3, caption, onRemove, children }) {
   const [openIndex, setOpenIndex] = useState(null);
-  const cellStyle = [
-    styles.cell,
-    {
-      width: `${Math.floor(1000 / columnCount) / 10}%`,
-      aspectRatio: columnCount === 1 ? 3 / 2 : 1,
-    },
-  ];
+  // Rounded down, so that a rounding error cannot wrap the last column.
+  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }];
 
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.uri ?? photo.path} style={cellStyle}>
+        <View key={index} style={cellStyle}>
           <Thumbnail
             label={`Open photo ${index + 1}`}
             onPress={() => setOpenIndex(index)}
@@ -64,7 +59,7 @@ export default function PhotoGrid({ photos, columnCount = 3, caption, onRemove, 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
-  cell: { padding: spacing.xs },
+  cell: { aspectRatio: 1, padding: spacing.xs },
   fill: { flex: 1 },
   removeTarget: {
     position: "absolute",

@@ -17,7 +17,7 @@ export default function StoppedJobActions({ job: { report, status }, onDiscarded
 
   function confirmDiscard() {
     setIsConfirming(false);
-    discardReport(report).then(onDiscarded, () => setHasDiscardFailed(true));
+    discardReport(report.id).then(onDiscarded, () => setHasDiscardFailed(true));
   }
 
   return (
@@ -33,7 +33,7 @@ export default function StoppedJobActions({ job: { report, status }, onDiscarded
         <Button
           label="Retry"
           variant={status === "failed" ? "primary" : "secondary"}
-          onPress={() => retryUpload(report)}
+          onPress={() => retryUpload(report.id)}
           style={styles.button}
         />
         <Button

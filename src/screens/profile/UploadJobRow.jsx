@@ -25,7 +25,7 @@ export default function UploadJobRow({ job }) {
           label="Retry now"
           variant="secondary"
           isLoading={job.status === "uploading"}
-          onPress={() => retryUpload(job.report)}
+          onPress={() => retryUpload(job.report.id)}
         />
       )}
     </Card>

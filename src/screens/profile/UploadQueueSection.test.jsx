@@ -54,6 +54,12 @@ it("shows why a queued report was refused", async () => {
   ).toBeVisible();
 });
 
+it("counts a refused report on the Profile tab", async () => {
+  await openProfileWithRefusedReport();
+
+  expect(await screen.findByRole(/^(tab|button)$/, { name: /Profile/ })).toHaveTextContent(/1/);
+});
+
 it("sends a corrected report with its original note and photos", async () => {
   const app = await openProfileWithRefusedReport();
   await pressButton(app, "Correct");

@@ -21,6 +21,7 @@ import PhotosField from "@/screens/damage/form/PhotosField";
 import SeverityField from "@/screens/damage/form/SeverityField";
 import ShipmentField from "@/screens/damage/form/ShipmentField";
 
+const TOP_FIELD_NAMES = ["wmsId", "shipmentId", "photos"];
 const STORAGE_ERROR = {
   message: "The report couldn't be saved on this phone. Free up some storage and submit it again.",
   fields: {},
@@ -57,9 +58,9 @@ export default function DamageForm({ initialValues }) {
 
   function revealErrors(fieldErrors) {
     haptics.notifyError();
-    if (fieldErrors.photos || fieldErrors.wmsId || fieldErrors.shipmentId)
-      scrollRef.current.scrollTo({ y: 0 });
-    else scrollRef.current.scrollToEnd();
+    const hasErrorAtTop = TOP_FIELD_NAMES.some((name) => name in fieldErrors);
+    if (hasErrorAtTop) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
   }
 
   return (
@@ -86,9 +87,9 @@ export default function DamageForm({ initialValues }) {
         <PhotosField />
         <DamageTypeField />
         <SeverityField />
-        <NoteField />
+        <NoteField scrollRef={scrollRef} />
       </FormScreen>
-      <DamageFormExit job={job} savedReport={savedReport} />
+      <DamageFormExit reportId={reportId} savedReport={savedReport} />
     </FormProvider>
   );
 }

@@ -6,7 +6,7 @@ import DiscardChangesDialog from "@/components/DiscardChangesDialog";
 import { useUploadActions } from "@/hooks/useUploadQueue";
 
 /** Leaves the form once `savedReport` is set, and until then asks before input is discarded. */
-export default function DamageFormExit({ job, savedReport }) {
+export default function DamageFormExit({ reportId, savedReport }) {
   const navigation = useNavigation();
   const { assetId: sourceAssetId, reportId: correctedReportId } = useRoute().params ?? {};
   const { discardReport } = useUploadActions();
@@ -17,12 +17,12 @@ export default function DamageFormExit({ job, savedReport }) {
 
   useEffect(() => {
     if (!savedReport) return;
-    const { id: reportId, assetId } = savedReport;
+    const { assetId } = savedReport;
     if (correctedReportId) navigation.goBack();
     else if (!assetId) navigation.replace("DamageReport", { reportId });
     else if (assetId === sourceAssetId) navigation.popTo("AssetDetail", { assetId, tab: "damage" });
     else navigation.replace("AssetDetail", { assetId, tab: "damage" });
-  }, [navigation, savedReport, sourceAssetId, correctedReportId]);
+  }, [navigation, reportId, savedReport, sourceAssetId, correctedReportId]);
 
   const hasChanges = isDirty && !isSubmitting && !savedReport;
   if (correctedReportId) {
@@ -38,8 +38,8 @@ export default function DamageFormExit({ job, savedReport }) {
       hasChanges={hasChanges}
       title="Discard this report?"
       message="Its photos and details will be lost."
-      // A refused attempt has left a job. If it cannot be removed, it stays in Profile's queue.
-      onDiscard={() => job && discardReport(job.report).catch(() => {})}
+      // An unsuccessful submit leaves files. A job that cannot be removed stays in Profile's queue.
+      onDiscard={() => discardReport(reportId).catch(() => {})}
     />
   );
 }

@@ -27,8 +27,9 @@ export default function DamageFormScreen({ route }) {
   // Kept in state, so that the form and its input survive the source leaving the cache.
   const [initialValues, setInitialValues] = useState(findInitialValues);
   if (initialValues) return <DamageForm initialValues={initialValues} />;
-  if (findInitialValues()) setInitialValues(findInitialValues());
 
+  const loadedValues = findInitialValues();
+  if (loadedValues) setInitialValues(loadedValues);
   return (
     <Screen>
       <QueryFallback query={assetId ? assetQuery : shipmentQuery} />

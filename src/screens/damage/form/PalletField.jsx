@@ -23,7 +23,7 @@ export default function PalletField() {
       <PickerButton
         label="WMS ID"
         valueText={field.value}
-        placeholder="Choose"
+        placeholder="Find the pallet"
         error={fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}
       />

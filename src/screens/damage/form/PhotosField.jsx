@@ -16,11 +16,7 @@ import PhotoGrid from "@/screens/damage/PhotoGrid";
 function useTemporaryPhotoUris() {
   const { photos } = useDevice();
   const [uris] = useState(() => new Set());
-  // The system clears the cache directory of any file that cannot be deleted here.
-  useEffect(
-    () => () => uris.forEach((uri) => photos.deletePhoto(uri).catch(() => {})),
-    [photos, uris],
-  );
+  useEffect(() => () => uris.forEach((uri) => photos.deletePhoto(uri)), [photos, uris]);
   return uris;
 }
 

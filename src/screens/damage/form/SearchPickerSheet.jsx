@@ -4,11 +4,15 @@ import LoadingIndicator from "@/components/LoadingIndicator";
 import PickerSheet from "@/components/PickerSheet";
 import SearchField from "@/components/SearchField";
 import { textStyles } from "@/designTokens";
+import { isConnectionFailure } from "@/lib/httpError";
 
 function describeResults(query, emptyMessage) {
   if (query.hasNextPage) return "Showing the first matches. Type more to narrow them down.";
   if (query.data?.length > 0) return null;
-  return query.error?.message ?? emptyMessage;
+  if (!query.error) return emptyMessage;
+  return isConnectionFailure(query.error)
+    ? "You are offline, and no match is saved on this phone."
+    : query.error.message;
 }
 
 /** A PickerSheet under a search box, with the state of the `query` that supplies its options. */
