@@ -1,9 +1,12 @@
 import { spawnSync } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { parseEnv } from "node:util";
 
 export const DEV_DIRECTORY = path.dirname(import.meta.dirname);
 export const ROOT_DIRECTORY = path.dirname(DEV_DIRECTORY);
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, "server");
+const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, ".env");
 
 export const PYTHON_PATH = path.join(
   SERVER_DIRECTORY,
@@ -14,6 +17,7 @@ export const PYTHON_PATH = path.join(
 export const PYTHON_OPTIONS = {
   cwd: SERVER_DIRECTORY,
   env: {
+    ...(existsSync(ENV_FILE_PATH) ? parseEnv(readFileSync(ENV_FILE_PATH, "utf8")) : {}),
     ...process.env,
     DJANGO_SETTINGS_MODULE: "dev_server.settings",
     PYTHONPATH: DEV_DIRECTORY,

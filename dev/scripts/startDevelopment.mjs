@@ -1,6 +1,6 @@
 // `npm run dev`: starts the server, the feed simulator and Expo. Arguments go to `expo start`.
 import { spawn } from "node:child_process";
-import { existsSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { isPortOpen, waitUntilPortOpen } from "./ports.mjs";
@@ -16,8 +16,9 @@ import {
 
 const SERVER_PORT = 8000;
 const EXPO_PORT = 8081;
+// Puts the test login below Expo's QR code and key list, which follow the opening of its port.
+const INSTRUCTIONS_DELAY_MS = 2000;
 const CREDENTIALS_PATH = path.join(DEV_DIRECTORY, "credentials.json");
-const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, ".env");
 const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, "node_modules/expo/bin/cli");
 
 const childProcesses = [];
@@ -65,12 +66,14 @@ if (runManageCommand(["prepare_dev_database"]) !== 0) process.exit(1);
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopProcesses);
 
 startPythonProcess(
-  `-m uvicorn config.asgi:application --host 0.0.0.0 --port ${SERVER_PORT} --reload --log-level warning`,
+  `-m uvicorn config.asgi:application --host 0.0.0.0 --port ${SERVER_PORT} --reload ` +
+    "--log-level warning --timeout-graceful-shutdown 2",
 );
 startPythonProcess(`manage.py simulate_feed --server-url http://127.0.0.1:${SERVER_PORT}`);
 // Without REDIS_URL, background jobs run inside the server process.
-if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
-if (process.env.REDIS_URL) startPythonProcess("-m celery --app config --quiet worker --pool solo");
+if (PYTHON_OPTIONS.env.REDIS_URL) {
+  startPythonProcess("-m celery --app config --quiet worker --pool solo");
+}
 
 startProcess(
   process.execPath,
@@ -78,4 +81,6 @@ startProcess(
   { stdio: "inherit" },
 );
 
-Promise.all([SERVER_PORT, EXPO_PORT].map(waitUntilPortOpen)).then(printInstructions);
+Promise.all([SERVER_PORT, EXPO_PORT].map(waitUntilPortOpen)).then(() => {
+  setTimeout(printInstructions, INSTRUCTIONS_DELAY_MS).unref();
+});

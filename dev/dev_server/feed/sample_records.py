@@ -31,7 +31,7 @@ PRODUCTS = [
 def build_pallet(serial_number: int) -> dict[str, Any]:
     random = Random(serial_number)
     product = random.choice(PRODUCTS)
-    sscc_digits = f"{SSCC_PREFIX}{serial_number:09}"
+    sscc_digits = f"{SSCC_PREFIX}{serial_number * 100:09}"
     return {
         "wmsId": f"LPN{serial_number}",
         "markerCode": sscc_digits + compute_check_digit(sscc_digits),

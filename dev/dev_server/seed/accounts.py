@@ -1,3 +1,4 @@
+from functools import cache
 from itertools import cycle
 
 from django.contrib.auth.hashers import make_password
@@ -30,10 +31,12 @@ def seed_accounts() -> None:
         sites[site.name] = site
 
     credentials = read_credentials()
+    # Argon2 is slow by design, and the users share a password.
+    hash_password = cache(make_password)
     for entry, display_name in zip(credentials["users"], cycle(DISPLAY_NAMES)):
         user = User.objects.create(
             email=entry["email"],
-            password=make_password(entry["password"]),
+            password=hash_password(entry["password"]),
             display_name=display_name,
             role=entry["role"],
         )
