@@ -47,6 +47,18 @@ test("a handheld scan is not joined to an unknown code in the manual entry field
   await expect(getHeading(page, "LPN504201")).toBeVisible();
 });
 
+for (const suffixKey of ["Enter", "Tab"]) {
+  test(`a scanner with the suffix ${suffixKey} works after an unknown code`, async ({ page }) => {
+    await pressTab(page, "Scan");
+    await scanWithHandheld(page, "X1", suffixKey);
+    await expect(page.getByText("Marker not registered")).toBeVisible();
+
+    await scanWithHandheld(page, "LPN504201", suffixKey);
+
+    await expect(getHeading(page, "LPN504201")).toBeVisible();
+  });
+}
+
 test("damage to a pallet never opened can be reported after a restart with no server", async ({
   page,
   server,

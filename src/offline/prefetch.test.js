@@ -1,8 +1,10 @@
-import { signOut } from "@/runtime/sessionThunks";
+import { signIn, signOut } from "@/runtime/sessionThunks";
+import { siteSelected } from "@/store/sessionSlice";
 import { selectSiteSnapshot } from "@/store/siteSnapshotSlice";
 
 import { createFakeApi } from "../../dev/fakeApi/createFakeApi";
 import { buildAsset, buildShipment } from "../../dev/fakeApi/recordBuilders";
+import { findLogin, MAIN_SITE, SECOND_SITE } from "../../dev/testing/logins";
 import { listRequests } from "../../dev/testing/queries";
 import { startTestPhone } from "../../dev/testing/startTestPhone";
 
@@ -108,6 +110,17 @@ it("serves from memory when the storage is full", async () => {
   await phone.switchUser("supervisor");
 
   expect(getSnapshot(phone)).not.toBeNull();
+});
+
+it("follows the selected site", async () => {
+  const phone = await startTestPhone();
+  await phone.store.dispatch(signOut());
+  await phone.store.dispatch(signIn(findLogin({ sites: [MAIN_SITE, SECOND_SITE] })));
+
+  phone.store.dispatch(siteSelected(phone.fakeApi.records.sites[1].id));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getSnapshot(phone).shipments).toMatchObject([{ number: "SH-2001" }]);
 });
 
 it("deletes the snapshot on sign-out", async () => {

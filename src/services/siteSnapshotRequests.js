@@ -1,7 +1,7 @@
 // A page of 50 full trucks is about 600 kB.
 const PAGE_TIMEOUT_MS = 60_000;
 // Paging stops at this number of shipments and assets together: about 370 full trucks.
-export const SNAPSHOT_RECORD_LIMIT = 10_000;
+const SNAPSHOT_RECORD_LIMIT = 10_000;
 
 export function countSnapshotRecords(records) {
   return records.reduce((count, record) => count + 1 + (record.assets?.length ?? 0), 0);

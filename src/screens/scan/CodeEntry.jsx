@@ -23,9 +23,15 @@ export default function CodeEntry({ isActive, isSearching, onSubmit }) {
     }
   }
 
+  async function submitScan(code) {
+    await onSubmit(code);
+    // A scanner's Tab suffix has moved the focus to the manual entry field.
+    inputRef.current?.blur();
+  }
+
   return (
     <View style={styles.row}>
-      {isActive && !isEditing && <HandheldScannerInput onScan={onSubmit} />}
+      {isActive && !isEditing && <HandheldScannerInput onScan={submitScan} />}
       <View style={[inputStyles.frame, isEditing && inputStyles.focused, styles.frame]}>
         {isSearching ? (
           <ActivityIndicator aria-label="Looking up the pallet" color={colors.text} />

@@ -49,7 +49,7 @@ export default function MarkerScanner({ onScan }) {
 
 const styles = StyleSheet.create({
   camera: { flex: 1, margin: spacing.lg, marginTop: spacing.md, borderRadius: radii.card },
-  viewfinder: { flex: 1, alignItems: "center", justifyContent: "center", padding: spacing.xxl },
+  viewfinder: { flex: 1, overflow: "hidden" },
   footer: {
     flexDirection: "row",
     alignItems: "center",
