@@ -32,12 +32,14 @@ def sample_blocks(image: np.ndarray) -> list[np.ndarray]:
 
     Half of the blocks are shifted by a pixel, or edges 2 pixels apart could all fall between them.
     """
-    row_count, column_count = image.shape[0] // CELL_SIZE, (image.shape[1] - 1) // CELL_SIZE
-    cell_rows = image[: row_count * CELL_SIZE].reshape(row_count, CELL_SIZE, -1)
-    width = column_count * CELL_SIZE
-    strips = np.concatenate([cell_rows[:, 0:2, :width], cell_rows[:, 1:3, 1 : width + 1]], axis=1)
-    blocks = strips.reshape(row_count * 2, 2, column_count * 2, 2)
-    return [*cv2.split(blocks[:, 0]), *cv2.split(blocks[:, 1])]
+    height = image.shape[0] // CELL_SIZE * CELL_SIZE
+    width = (image.shape[1] - 1) // CELL_SIZE * CELL_SIZE
+    corners: list[np.ndarray] = []
+    for row in (0, 1):
+        aligned = image[row:height:CELL_SIZE, :width]
+        shifted = image[row + 1 : height : CELL_SIZE, 1 : width + 1]
+        corners += cv2.split(np.hstack([aligned, shifted]).reshape(height // 2, width // 2, 2))
+    return corners
 
 
 def compute_texture_map(image: np.ndarray) -> np.ndarray:

@@ -39,6 +39,10 @@ class Pyramid:
     time_sec: float
     images: dict[int, np.ndarray]
 
+    def contains(self, point: np.ndarray) -> bool:
+        half_height, half_width = self.images[2].shape
+        return 0 <= point[0] / 2 < half_width and 0 <= point[1] / 2 < half_height
+
 
 def apply_display_rotation(image: np.ndarray, frame: av.VideoFrame) -> np.ndarray:
     quarter_turn_count = round(frame.rotation / 90)

@@ -23,7 +23,9 @@ FORMATS = zxingcpp.BarcodeFormats(
 # In region sizes: covers a symbol rotated by 45 degrees, and its quiet zone.
 CROP_RADIUS = 0.9
 MIN_CROP_EDGE = 16
-MAX_FULL_RESOLUTION_EDGE = 440
+# A crop with a longer edge is halved first.
+MAX_CROP_EDGE = 440
+MAX_ENHANCED_CROP_EDGE = 280
 
 MAX_FAILURE_COUNT = 4
 MAX_RETRY_COUNT = 2
@@ -47,7 +49,8 @@ def decode_region(
     crop, origin = crop_square(luma, region.center, region.size * CROP_RADIUS)
     if min(crop.shape) < MIN_CROP_EDGE:
         return None
-    reduced = halve_image(crop) if max(crop.shape) > MAX_FULL_RESOLUTION_EDGE else crop
+    max_edge = MAX_ENHANCED_CROP_EDGE if enhance else MAX_CROP_EDGE
+    reduced = halve_image(crop) if max(crop.shape) > max_edge else crop
     image = enhance(reduced) if enhance else reduced
     barcode = zxingcpp.read_barcode(image, FORMATS, try_downscale=False, try_invert=False)
     if barcode is None:

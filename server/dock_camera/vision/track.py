@@ -15,10 +15,11 @@ from dock_camera.vision.template import Template
 # The template omits the symbol's outline, which all labels share.
 MARKER_TEMPLATE_SIZE = 0.85
 
-MAX_SPEED_PER_SEC = 40
+MAX_SPEED_PER_SEC = 32
 MAX_ACCELERATION_PER_SEC2 = 40
 MIN_MOVING_SPEED_PER_SEC = 1
-MAX_SEARCH_RADIUS = 8
+MAX_PREDICTED_RADIUS = 2
+MAX_UNPREDICTED_RADIUS = 8
 POSITION_TOLERANCE = 0.4
 
 MIN_PREDICTED_CORRELATION = 0.6
@@ -64,8 +65,10 @@ class Track:
             return self.find_without_prediction(pyramid)
 
         predicted = self.region.center + self.velocity * elapsed_sec
+        if not pyramid.contains(predicted):
+            return None
         deviation = POSITION_TOLERANCE + MAX_ACCELERATION_PER_SEC2 * elapsed_sec**2 / 2
-        radius = min(deviation, 2) * size
+        radius = min(deviation, MAX_PREDICTED_RADIUS) * size
         center = self.template.find_marker_center(
             pyramid, predicted, radius, MIN_PREDICTED_CORRELATION
         )
@@ -77,7 +80,9 @@ class Track:
         return center
 
     def find_without_prediction(self, pyramid: Pyramid) -> np.ndarray | None:
-        reach = min(MAX_SPEED_PER_SEC * abs(pyramid.time_sec - self.time_sec), MAX_SEARCH_RADIUS)
+        reach = min(
+            MAX_SPEED_PER_SEC * abs(pyramid.time_sec - self.time_sec), MAX_UNPREDICTED_RADIUS
+        )
         return self.template.find_marker_center(
             pyramid, self.region.center, reach * self.region.size, MIN_UNPREDICTED_CORRELATION
         )
