@@ -12,7 +12,7 @@ import { useLoadAlerts } from "@/hooks/useLoadAlerts";
 export default function LoadAlertBanner() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { alerts, hideAlerts } = useLoadAlerts();
+  const { alerts, hideShipmentAlerts, hideAllAlerts } = useLoadAlerts();
   if (!isFocused || alerts.length === 0) return null;
 
   const [newestAlert, ...olderAlerts] = alerts;
@@ -20,7 +20,7 @@ export default function LoadAlertBanner() {
 
   function openShipment() {
     const { shipmentId, discrepancyId } = newestAlert;
-    hideAlerts(alerts.filter((alert) => alert.shipmentId === shipmentId));
+    hideShipmentAlerts(shipmentId);
     navigation.navigate("ShipmentDetail", { shipmentId, alertId: discrepancyId });
   }
 
@@ -46,7 +46,7 @@ export default function LoadAlertBanner() {
         icon="close"
         label="Hide alerts"
         color={colors.onPrimary}
-        onPress={() => hideAlerts(alerts)}
+        onPress={hideAllAlerts}
       />
     </View>
   );

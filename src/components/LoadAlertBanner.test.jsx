@@ -51,6 +51,14 @@ it("opens the shipment when tapped", async () => {
   expect(screen.queryByText(ALERT_TEXT)).toBeNull();
 });
 
+it("does not repeat the load check of a shipment that the user opens", async () => {
+  const app = await renderProfileWithAlert();
+
+  await app.navigate("ShipmentDetail", { shipmentId: app.fakeApi.records.shipments[0].id });
+
+  expect(screen.queryByText(ALERT_TEXT)).toBeNull();
+});
+
 it("disappears when the pallet is unloaded", async () => {
   const app = await renderProfileWithAlert();
 

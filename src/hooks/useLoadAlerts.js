@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -18,10 +18,24 @@ function getDiscrepancyIds(alerts) {
 /** Returns the site's open alerts, newest first. A hidden alert returns on the next foreground. */
 export function useLoadAlerts() {
   const dispatch = useDispatch();
+  const alerts = useSelector(selectVisibleAlerts);
+
+  function hideShipmentAlerts(shipmentId) {
+    const shipmentAlerts = alerts.filter((alert) => alert.shipmentId === shipmentId);
+    dispatch(alertsHidden(getDiscrepancyIds(shipmentAlerts)));
+  }
+
   return {
-    alerts: useSelector(selectVisibleAlerts),
-    hideAlerts: (alerts) => dispatch(alertsHidden(getDiscrepancyIds(alerts))),
+    alerts,
+    hideShipmentAlerts,
+    hideAllAlerts: () => dispatch(alertsHidden(getDiscrepancyIds(alerts))),
   };
+}
+
+/** Hides the alerts that `shipmentId` has now. A later one shows as usual. */
+export function useHideAlertsOnMount(shipmentId) {
+  const hideShipmentAlerts = useEffectEvent(useLoadAlerts().hideShipmentAlerts);
+  useEffect(() => hideShipmentAlerts(shipmentId), [shipmentId]);
 }
 
 /** Keeps the site's alerts loaded, and signals each one that appears. Mount it once. */

@@ -1,3 +1,4 @@
+import Notice from "@/components/Notice";
 import RecordList from "@/components/RecordList";
 import Screen from "@/components/Screen";
 import { useFeedStatuses } from "@/hooks/useFeedStatuses";
@@ -17,9 +18,17 @@ function renderFeed({ item }) {
 export default function FeedHealthScreen() {
   const { site } = useSession();
   const query = useFeedStatuses(site.id);
+  const hasOnlyWms = query.data?.length === 1 && query.data[0].source === "wms";
   return (
     <Screen>
-      <RecordList query={query} renderItem={renderFeed} empty={EMPTY_MESSAGE} />
+      <RecordList
+        query={query}
+        renderItem={renderFeed}
+        empty={EMPTY_MESSAGE}
+        ListFooterComponent={
+          hasOnlyWms ? <Notice tone="neutral" message="No dock camera has reported yet." /> : null
+        }
+      />
     </Screen>
   );
 }

@@ -27,6 +27,15 @@ it("marks a silent camera as offline", async () => {
   expect(screen.getAllByText("Online")).toHaveLength(2);
 });
 
+it("says so when only the WMS has connected", async () => {
+  const app = await renderApp();
+  app.fakeApi.records.feedStatuses.length = 1;
+
+  await openFeedHealth(app);
+
+  expect(await screen.findByText("No dock camera has reported yet.")).toBeOnTheScreen();
+});
+
 it("explains that no feed has connected yet", async () => {
   const app = await renderApp();
   app.fakeApi.records.feedStatuses = [];

@@ -23,17 +23,20 @@ export default function LoadCheckRow({ icon, tone, title, detail, action }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     padding: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: 2, justifyContent: "center" },
+  text: { flexShrink: 1, gap: 2, justifyContent: "center" },
 });

@@ -5,6 +5,7 @@ import LoadingIndicator from "@/components/LoadingIndicator";
 import Notice from "@/components/Notice";
 import { isAtLoadingStage } from "@/domain/loadCheck";
 import { useDevice } from "@/hooks/useDependencies";
+import { useHideAlertsOnMount } from "@/hooks/useLoadAlerts";
 import { useLoadCheck } from "@/hooks/useLoadCheck";
 import { isConnectionFailure } from "@/lib/httpError";
 import LoadCheckCard from "@/screens/loadCheck/LoadCheckCard";
@@ -40,6 +41,8 @@ export default function LoadCheckSection({ shipment }) {
   const { KeepAwake } = useDevice();
   const isFocused = useIsFocused();
   const query = useLoadCheck(shipment);
+  useHideAlertsOnMount(shipment.id);
+
   return (
     <>
       {isFocused && isAtLoadingStage(shipment) && <KeepAwake />}
