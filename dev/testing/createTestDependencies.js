@@ -6,10 +6,15 @@ import { createFakeApi, FAKE_API_URL } from "../fakeApi/createFakeApi";
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { findLogin } from "./logins";
 
-const stores = [];
+const createdDependencies = [];
 
-// The query cache's expiry timers would keep Jest from exiting.
-afterAll(() => stores.forEach((store) => store.dispatch(api.util.resetApiState())));
+// The query cache's expiry and write timers would keep Jest from exiting.
+afterAll(async () => {
+  for (const { store, persistor } of createdDependencies) {
+    store.dispatch(api.util.resetApiState());
+    await persistor.flush();
+  }
+});
 
 /**
  * Creates the app's dependencies on the fake API and device, and signs in the user with `role` and
@@ -26,7 +31,7 @@ export async function createTestDependencies({
     device,
     httpAdapter: fakeApi.adapter,
   });
-  stores.push(dependencies.store);
+  createdDependencies.push(dependencies);
   await dependencies.rehydration;
   if (role) await dependencies.store.dispatch(signIn(findLogin({ role, sites })));
   return { ...dependencies, fakeApi };

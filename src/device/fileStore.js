@@ -9,6 +9,7 @@ function createFileStore(getRoot) {
   const getFile = (path) => new File(getRoot(), path);
 
   // An interrupted write or download leaves a partial file, so each is moved in once complete.
+  // The move deletes an existing file first, so data that must survive needs a new path.
   async function replaceFile(path, writeContent) {
     const temporaryFile = new File(Paths.cache, `${createUuid()}.tmp`);
     try {

@@ -15,7 +15,7 @@ export function useAssetSearch(searchText) {
 }
 
 export function useAsset(assetId) {
-  return useRecord(endpoints.getAsset, "Asset", assetId);
+  return useRecord(endpoints.getAsset, assetId);
 }
 
 export function useAssetEvents(assetId) {

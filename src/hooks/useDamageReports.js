@@ -42,7 +42,7 @@ export function useDamageReports(filters) {
 /** Reads one report. `job` is set while the report is in the upload queue. */
 export function useDamageReport(reportId) {
   const job = useUploadJob(reportId);
-  const query = useRecord(endpoints.getDamageReport, "DamageReport", job ? null : reportId);
+  const query = useRecord(endpoints.getDamageReport, job ? null : reportId);
   const sentReport = useSelector(selectSentReports).find(({ report }) => report.id === reportId);
   return { ...query, job, data: job ? getUnsentReport(job) : (query.data ?? sentReport?.report) };
 }

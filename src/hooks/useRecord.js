@@ -6,11 +6,9 @@ import { useRemoteData } from "@/hooks/useRemoteData";
 import { selectCachedRecord } from "@/store/cachedRecordSelectors";
 
 /** Reads one record, and shows its row from a cached list while that is the newest copy. */
-export function useRecord(endpoint, tagType, id) {
+export function useRecord(endpoint, id) {
   const query = useRemoteData(endpoint, id ?? skipToken);
-  const cachedRow = useSelector((state) =>
-    id ? selectCachedRecord(state, tagType, id) : undefined,
-  );
+  const cachedRow = useSelector((state) => (id ? selectCachedRecord(state, id) : undefined));
   const data = pickNewerRecord(query.data, cachedRow);
   return { ...query, data, isLoading: query.isLoading && !data };
 }

@@ -16,7 +16,7 @@ export function useShipments(filters) {
 }
 
 export function useShipment(shipmentId) {
-  return useRecord(endpoints.getShipment, "Shipment", shipmentId);
+  return useRecord(endpoints.getShipment, shipmentId);
 }
 
 export function useShipmentAssets(shipmentId) {

@@ -14,7 +14,7 @@ export function useUsers(searchText) {
 }
 
 export function useUser(userId) {
-  return useRecord(endpoints.getUser, "User", userId);
+  return useRecord(endpoints.getUser, userId);
 }
 
 /** Each action rejects with the request's error. */

@@ -33,6 +33,16 @@ describe("restart", () => {
     expect(screen.getByText(/^Offline · Last synced .*\d\d:\d\d$/)).toBeVisible();
   });
 
+  it("opens a shipment that was only seen as a list row when the app starts offline", async () => {
+    const app = await renderSyncedApp();
+
+    await app.setOnline(false);
+    await app.restart();
+    await pressButton(app, /^SH-1038/);
+
+    expect(await screen.findByText("EL 4471K")).toBeVisible();
+  });
+
   it.each([
     ["times out", { isTimeout: true }],
     ["gets 502", { status: 502 }],
