@@ -17,22 +17,30 @@ def is_valid_sscc(digits: str) -> bool:
     return len(digits) >= SSCC_LENGTH and compute_check_digit(digits[:-1]) == digits[-1]
 
 
+def select_rounded_codes(codes: list[str]) -> set[str]:
+    # One rounded code in ten has a valid check digit, but real codes do not all end in zeros.
+    if len(codes) > 1 and all(map(ROUNDED_NUMBER_PATTERN.fullmatch, codes)):
+        return set(codes)
+    invalid_codes = {code for code in codes if not is_valid_sscc(code)}
+    # An invalid code that is not rounded shows that the site has a numbering scheme of its own.
+    return invalid_codes if all(map(ROUNDED_NUMBER_PATTERN.fullmatch, invalid_codes)) else set()
+
+
 def find_rounded_codes(rows: list[SheetRow], column: Column) -> list[Fault]:
-    codes = ((row.number, row.get_cell(column.index)) for row in rows)
-    invalid_code_by_row = {
-        row_number: code
-        for row_number, code in codes
-        if isinstance(code, str) and LONG_NUMBER_PATTERN.fullmatch(code) and not is_valid_sscc(code)
+    cells = ((row.number, row.get_cell(column.index)) for row in rows)
+    code_by_row = {
+        row_number: cell
+        for row_number, cell in cells
+        if isinstance(cell, str) and LONG_NUMBER_PATTERN.fullmatch(cell)
     }
-    # One that is not rounded shows that the site numbers its pallets in a scheme of its own.
-    if not all(map(ROUNDED_NUMBER_PATTERN.fullmatch, invalid_code_by_row.values())):
-        return []
+    rounded_codes = select_rounded_codes(list(code_by_row.values()))
     return [
         Fault(
-            f"{quote_value(code)} is not a valid SSCC: a spreadsheet has rounded its last digits.",
+            f"A spreadsheet has rounded the last digits of {quote_value(code)} to zeros.",
             TEXT_COLUMN_REMEDY,
             row_number,
             column.heading,
         )
-        for row_number, code in invalid_code_by_row.items()
+        for row_number, code in code_by_row.items()
+        if code in rounded_codes
     ]
