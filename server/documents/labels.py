@@ -2,8 +2,8 @@
 
 import textwrap
 from io import BytesIO
+from typing import Any
 
-import numpy as np
 import zxingcpp
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
@@ -35,12 +35,15 @@ def draw_marker(canvas: Canvas, marker_code: str) -> None:
     barcode = zxingcpp.create_barcode(
         marker_code, zxingcpp.BarcodeFormat.DataMatrix, force_square=True
     )
-    module_rows = np.array(barcode.to_image(add_quiet_zones=False))
+    # The image is a buffer of one byte for each module, which its type stub omits.
+    image: Any = barcode.to_image(add_quiet_zones=False)
+    module_count, _ = image.shape
     # One path for all modules leaves no hairlines between them.
     path = canvas.beginPath()
-    for row_index, column_index in np.argwhere(module_rows == 0).tolist():
-        path.rect(column_index, row_index, 1, 1)
-    module_size = MARKER_SIZE / len(module_rows)
+    for index, luminance in enumerate(bytes(image)):
+        if luminance == 0:
+            path.rect(index % module_count, index // module_count, 1, 1)
+    module_size = MARKER_SIZE / module_count
     canvas.saveState()
     canvas.translate(MARGIN, PAGE_HEIGHT - MARGIN)
     canvas.scale(module_size, -module_size)
@@ -70,7 +73,7 @@ def draw_text(canvas: Canvas, shipment: Shipment, asset: Asset, position_text: s
 def render_labels_pdf(shipment: Shipment, assets: list[Asset]) -> bytes:
     output = BytesIO()
     with lock_reportlab():
-        canvas = Canvas(output, pagesize=A4, initialFontName=REGULAR_FONT)
+        canvas = Canvas(output, pagesize=A4)
         canvas.setTitle(f"Pallet labels {shipment.number}")
         canvas.setAuthor(shipment.site.name)
         for number, asset in enumerate(assets, start=1):

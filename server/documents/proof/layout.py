@@ -65,7 +65,7 @@ def create_ruled_table(
 ) -> Table:
     """Repeats header on each page. The widths add up to CONTENT_WIDTH."""
     return Table(
-        [header, *rows],
+        [list(row) for row in (header, *rows)],
         [width * mm for width in column_widths_mm],
         repeatRows=1,
         splitInRow=True,

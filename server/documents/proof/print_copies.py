@@ -7,12 +7,13 @@ from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
-from core.images import create_thumbnail
+from core.images import decode_jpeg, encode_thumbnail
 from core.media import read_chunks
 from documents.proof.originals import StoredMedia
 from documents.proof.record import ProofRecord
 
-MAX_EDGE_PX = 960
+# Half of a 1080p frame, which the JPEG decoder produces without a resize.
+LONG_EDGE_PX, SHORT_EDGE_PX = 960, 540
 WORKER_COUNT = 4
 
 # From the id of a still or photo to its copy, or to None where the original is lost or altered.
@@ -26,9 +27,10 @@ def write_print_copy(media: StoredMedia, output_directory: Path) -> Path | None:
         return None
     if hashlib.sha256(content).hexdigest() != media.sha256:
         return None
+    image = decode_jpeg(BytesIO(content), min_edge_px=SHORT_EDGE_PX)
     # ReportLab embeds a .jpg path as it is, but decodes a buffer and keeps its pixels in memory.
     path = output_directory / f"{media.id}.jpg"
-    path.write_bytes(create_thumbnail(BytesIO(content), MAX_EDGE_PX).read())
+    path.write_bytes(encode_thumbnail(image, max_edge_px=LONG_EDGE_PX).read())
     return path
 
 

@@ -40,6 +40,15 @@ class ProofRecord:
         has_load = any(entry.load_periods for entry in self.entries)
         return has_load or bool(self.faults or self.dismissed_faults)
 
+    # Counted from entries, because a load may arrive between reading shipment and reading those.
+    @property
+    def loaded_count(self) -> int:
+        return sum(entry.is_loaded for entry in self.entries)
+
+    @property
+    def expected_count(self) -> int:
+        return max(len(self.entries), self.shipment.expected_asset_count)
+
     def format_time(self, instant: datetime) -> str:
         """Formats instant in site time. The year shows where it is not that of the shipment."""
         local_time = instant.astimezone(self.shipment.site.zone_info)

@@ -34,20 +34,17 @@ def get_evidence_subject(evidence: LoadEvidence) -> str:
 
 
 def count_short_pallets(record: ProofRecord) -> int:
-    shipment = record.shipment
-    if shipment.cancelled_at or not record.is_loading_recorded:
+    if record.shipment.cancelled_at or not record.is_loading_recorded:
         return 0
-    return shipment.expected_asset_count - shipment.loaded_asset_count
+    return record.expected_count - record.loaded_count
 
 
 def describe_outcome(record: ProofRecord) -> str:
-    shipment = record.shipment
-    if shipment.cancelled_at:
+    if record.shipment.cancelled_at:
         return "Shipment cancelled"
     if not record.is_loading_recorded:
         return LOADING_NOT_RECORDED
-    expected_pallets = format_count(shipment.expected_asset_count, "pallet")
-    return f"{shipment.loaded_asset_count:,} of {expected_pallets} loaded"
+    return f"{record.loaded_count:,} of {format_count(record.expected_count, 'pallet')} loaded"
 
 
 def list_problem_counts(record: ProofRecord) -> list[str]:
@@ -117,7 +114,7 @@ def list_shortages(record: ProofRecord) -> list[Finding]:
     if count_short_pallets(record) == 0:
         return []
     findings = [describe_shortage(record, entry) for entry in record.entries if not entry.is_loaded]
-    expected_count = record.shipment.expected_asset_count
+    expected_count = record.expected_count
     if unlisted_count := expected_count - len(record.entries):
         description = f"The WMS expected {expected_count}, but listed only {len(record.entries)}."
         findings.append(Finding("Not listed", format_count(unlisted_count, "pallet"), description))
@@ -135,7 +132,10 @@ def get_evidence_caveat(record: ProofRecord, evidence: LoadEvidence) -> str | No
         return None
     entry = record.entry_by_asset_id.get(evidence.asset_id)
     if entry is None:
-        return "Not a pallet of this shipment"
+        faults = record.faults + record.dismissed_faults
+        names = {get_pallet_name(fault.load) for fault in faults if fault.load}
+        is_finding = get_pallet_name(evidence.event) in names
+        return "Not a pallet of this shipment" if is_finding else "Other pallet, taken off again"
     if evidence.event.type == EventType.UNLOADED:
         return "Loaded again later" if entry.is_loaded else "Taken off the truck"
     if evidence.shipment_id != record.shipment.id:

@@ -1,10 +1,12 @@
 import io
 import subprocess
+import tracemalloc
 from pathlib import Path
 from zipfile import ZipFile
 
 import pytest
 
+from core.uploads import MEGABYTE
 from documents.tests.scenarios import create_report, post_crossing
 
 CLIP = b"original clip"
@@ -88,3 +90,18 @@ def test_pallet_id_cannot_change_a_files_directory(feed, unpack_proof):
     post_crossing(feed, "../Ł\\2", 6)
 
     assert verify_checksums(unpack_proof())["clips/002-_-2-loaded.mp4"] == "OK"
+
+
+def test_memory_stays_far_below_the_size_of_a_clip(feed, shipment, supervisor_client):
+    clip_size = 64 * MEGABYTE
+    post_crossing(feed, "P1", 6, clip=bytes(clip_size))
+
+    tracemalloc.start()
+    try:
+        response = supervisor_client.get(f"/shipments/{shipment.id}/proof.zip")
+        archive_size = sum(map(len, response))
+        _, peak_size = tracemalloc.get_traced_memory()
+    finally:
+        tracemalloc.stop()
+
+    assert peak_size * 4 < clip_size < archive_size

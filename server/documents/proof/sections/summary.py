@@ -18,7 +18,7 @@ def create_outcome_box(record: ProofRecord) -> Table:
         color, fill = layout.WARNING_COLOR, layout.WARNING_FILL
     elif record.is_loading_recorded:
         color, fill = layout.SUCCESS_COLOR, layout.SUCCESS_FILL
-        problem_text = "No shortage, wrong-truck load or damage was recorded."
+        problem_text = "The records show no shortage, no damage and no wrong pallet aboard."
     else:
         color, fill = layout.SECONDARY_COLOR, layout.INSET_FILL
     outcome_style = ParagraphStyle(
