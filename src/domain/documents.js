@@ -22,7 +22,7 @@ export const LABELS_PDF = {
   mimeType: "application/pdf",
   fileNamePrefix: "labels",
   label: "Pallet labels (PDF)",
-  description: "One A4 marker a pallet, for the dock camera",
+  description: "Large markers for the dock camera",
   icon: "qr-code-outline",
 };
 

@@ -1,4 +1,6 @@
 // A range is {dateFrom, dateTo}: inclusive "YYYY-MM-DD" dates, or neither for any date.
+import dayjs from "dayjs";
+
 import { formatCalendarDate, toSiteWallClock } from "@/lib/siteTime";
 
 const DATE_FORMAT = "YYYY-MM-DD";
@@ -21,6 +23,8 @@ export function listPresetRanges(timeZone, now = Date.now()) {
 }
 
 export function formatDateRange({ dateFrom, dateTo }, timeZone) {
-  const dates = dateFrom === dateTo ? [dateFrom] : [dateFrom, dateTo];
-  return dates.map((date) => formatCalendarDate(date, timeZone)).join(" – ");
+  const endText = formatCalendarDate(dateTo, timeZone);
+  if (dateFrom === dateTo) return endText;
+  const start = dayjs(dateFrom);
+  return `${start.format(start.isSame(dateTo, "year") ? "D MMM" : "D MMM YYYY")} – ${endText}`;
 }

@@ -10,7 +10,8 @@ it("counts the preset ranges from the site's date", () => {
 });
 
 it.each([
-  [{ dateFrom: "2025-03-02", dateTo: "2025-03-09" }, "2 Mar 2025 – 9 Mar 2025"],
+  [{ dateFrom: "2025-03-02", dateTo: "2025-03-09" }, "2 Mar – 9 Mar 2025"],
+  [{ dateFrom: "2024-12-30", dateTo: "2025-01-02" }, "30 Dec 2024 – 2 Jan 2025"],
   [{ dateFrom: "2025-03-02", dateTo: "2025-03-02" }, "2 Mar 2025"],
 ])("formats the range %j", (range, expectedText) => {
   expect(formatDateRange(range, "Europe/Berlin")).toBe(expectedText);

@@ -1,5 +1,6 @@
 import { findInScope } from "../routeHelpers";
 
+/** Every shipment gets the same sample, which the real server made from the development seed. */
 function createDocumentRoute(fileName, roles) {
   return {
     method: "GET",

@@ -45,7 +45,7 @@ it("finds the loads of an earlier year, including both end dates", async () => {
 it("shows the range with its year on the chip", async () => {
   await applyRange(await openDateSheet(), "2025-03-02", "2025-03-09");
 
-  expect(screen.getByRole("button", { name: "Date: 2 Mar 2025 – 9 Mar 2025" })).toBeSelected();
+  expect(screen.getByRole("button", { name: "Date: 2 Mar – 9 Mar 2025" })).toBeSelected();
 });
 
 it("filters by a single day when only one date is picked", async () => {
