@@ -32,6 +32,7 @@ services:
     environment:
       DOMAIN: ${DOMAIN}
       TLS: ${TLS:?Set it in .env}
+      SERVER_ADDRESSES: ${SERVER_ADDRESSES:-server:8000}
     ports:
       - "80:80"
       - "443:443"

@@ -9,13 +9,18 @@ from rest_framework.exceptions import ValidationError
 
 from core.images import MAX_MEGAPIXELS
 
+DECODER_OPTIONS = {"max_pixels": str(MAX_MEGAPIXELS * 1_000_000)}
+
 
 @contextmanager
 def open_clip(file: IO[bytes]) -> Iterator[InputContainer]:
     file.seek(0)
     # With the format fixed, FFmpeg cannot take the file for a playlist of other files or URLs.
-    options = {"max_pixels": str(MAX_MEGAPIXELS * 1_000_000)}
-    with av.open(file, "r", format="mp4", options=options) as clip:
+    with av.open(file, "r", format="mp4", options=DECODER_OPTIONS) as clip:
+        # av.open passes its options only to the decoders that probe the file.
+        for video in clip.streams.video:
+            if video.codec_context is not None:
+                video.codec_context.options = {**DECODER_OPTIONS}
         yield clip
 
 
@@ -51,4 +56,6 @@ def has_video_frame(file: IO[bytes]) -> bool:
 
 def validate_mp4(file: IO[bytes]) -> None:
     if not has_video_frame(file):
-        raise ValidationError("The file is not an MP4 with a readable video track.")
+        raise ValidationError(
+            f"The file is not an MP4 with readable video of up to {MAX_MEGAPIXELS} megapixels."
+        )

@@ -121,3 +121,15 @@ def test_clip_truncated_before_its_index_is_rejected():
 
     with pytest.raises(ValidationError, match="not an MP4"):
         validate_mp4(BytesIO(clip[: clip.index(b"moov")]))
+
+
+def test_clip_over_the_pixel_limit_is_rejected():
+    clip = create_clip(0.1, codec="mjpeg", pixel_format="yuvj420p", size=(8000, 5008))
+
+    with pytest.raises(ValidationError, match="40 megapixels"):
+        validate_mp4(BytesIO(clip))
+
+
+def test_clip_with_an_unknown_codec_is_rejected():
+    with pytest.raises(ValidationError, match="not an MP4"):
+        validate_mp4(BytesIO(create_clip().replace(b"avc1", b"none")))

@@ -10,6 +10,12 @@ from tests.support.processes import wait_until
 
 pytestmark = pytest.mark.services
 
+BLOCKED_EVENT_WRITER_QUERY = """
+    SELECT pid FROM pg_locks
+    WHERE relation = 'shipping_assetevent'::regclass AND mode = 'RowExclusiveLock'
+    AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+"""
+
 
 @pytest.mark.parametrize("service_name", ["server", "postgresql", "s3"])
 def test_outage_loses_and_duplicates_no_write(deployment, warehouse, service_name):
@@ -31,13 +37,12 @@ def test_batch_of_a_killed_server_is_stored_once_by_its_retry(deployment, wareho
     truck = Truck(warehouse, pallet_count=500)
     truck.post_shipment()
     database_url = deployment.environment["DATABASE_URL"]
-    waiter_query = "SELECT 1 FROM pg_locks WHERE NOT granted AND locktype = 'relation'"
 
     with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
         # The batch inserts its events, and then waits for this lock to update the shipment.
         connection.execute("LOCK TABLE shipping_shipment IN SHARE MODE")
         batch = executor.submit(truck.post_loads)
-        wait_until(lambda: connection.execute(waiter_query).fetchone())
+        wait_until(lambda: connection.execute(BLOCKED_EVENT_WRITER_QUERY).fetchone())
         with deployment.stop_service("server"):
             connection.rollback()
 
