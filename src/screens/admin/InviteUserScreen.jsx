@@ -15,6 +15,7 @@ export default function InviteUserScreen() {
   const { inviteUser } = useUserActions();
   const [confirmation, setConfirmation] = useState(null);
   const form = useForm({
+    mode: "onChange",
     defaultValues: { email: "", displayName: "", role: "operator", siteIds: [site.id] },
   });
 

@@ -6,7 +6,7 @@ import StatusTag from "@/components/StatusTag";
 import { spacing, textStyles } from "@/designTokens";
 import { getStatusLabel } from "@/domain/statuses";
 import { joinDetails } from "@/domain/text";
-import { getInitials, getSharedSites, getUserStatus } from "@/domain/users";
+import { getSharedSites, getUserStatus } from "@/domain/users";
 import { useSession } from "@/hooks/useSession";
 
 export default function UserSummary({ user }) {
