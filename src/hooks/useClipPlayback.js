@@ -10,7 +10,7 @@ const MIN_RENEWAL_INTERVAL_MS = 30_000;
 
 /**
  * Chooses what the player plays for `clip`: the cached file, or else a stream with the bearer token.
- * A stream that fails resumes at the same position with a new token.
+ * A stream that fails, or needs data after the token changed, resumes at the same position.
  * `status` is "loading", "ready", "offline" or "failed".
  */
 export function useClipPlayback(clip) {
@@ -36,6 +36,7 @@ export function useClipPlayback(clip) {
       await mediaCache.removeFile(clip.mediaUrl, clip.kind);
       return findSource();
     }
+    if (await mediaCache.findUri(clip.mediaUrl, clip.kind)) return findSource();
     if (Date.now() - renewedAt.current < MIN_RENEWAL_INTERVAL_MS) {
       throw new Error(`${clip.mediaUrl} failed with a new token.`);
     }
@@ -55,6 +56,13 @@ export function useClipPlayback(clip) {
     playSource(pendingSource, startSec);
   }
 
+  // A player may stall instead of failing when a range request gets a 401.
+  async function replaceOutdatedStream(positionSec) {
+    if (playback.accessToken && playback.accessToken !== (await tokenManager.getAccessToken())) {
+      restartPlayback(findSource(), positionSec);
+    }
+  }
+
   const startPlayback = useEffectEvent(() => playSource(findSource(), 0));
   useEffect(() => startPlayback(), [clip.id]);
 
@@ -67,6 +75,7 @@ export function useClipPlayback(clip) {
     playerProps: {
       source: playback.source,
       startSec: playback.startSec,
+      onBuffering: replaceOutdatedStream,
       onError: (positionSec) => restartPlayback(recoverSource(), positionSec),
       onReady() {
         if (clip.sizeBytes > CACHED_CLIP_MAX_BYTES) return;

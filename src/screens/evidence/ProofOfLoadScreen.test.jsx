@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { CACHED_CLIP_MAX_BYTES } from "@/config";
 
@@ -22,6 +22,12 @@ async function playVideo(options) {
   await pressButton(app, VIDEO_NAME);
   await screen.findByText(/^Playing https:.*\/media from 0 s/);
   return app;
+}
+
+function playOversizedVideo() {
+  const fakeApi = createFakeApi();
+  fakeApi.records.evidence[0].sizeBytes = CACHED_CLIP_MAX_BYTES + 1;
+  return playVideo({ fakeApi });
 }
 
 it("lists a shipment's two videos and three stills", async () => {
@@ -54,13 +60,32 @@ describe("video", () => {
   });
 
   it("continues after a seek with an expired access token", async () => {
-    const app = await playVideo();
+    const app = await playOversizedVideo();
     app.fakeApi.expireAccessTokens();
 
     await seekTo(4);
 
     expect(await screen.findByText(/^Playing https:.* from 4 s/)).toBeVisible();
     expect(listRequests(app, "/auth/refresh")).toHaveLength(1);
+  });
+
+  it("renews a stream that buffers after the access token has changed", async () => {
+    const app = await playOversizedVideo();
+    const { tokenManager } = app.dependencies;
+    await act(async () => tokenManager.refreshAccessToken(await tokenManager.getAccessToken()));
+
+    await fireEvent(screen.getByLabelText("Load video"), "buffering", 4);
+
+    expect(await screen.findByText(/^Playing https:.* from 4 s/)).toBeVisible();
+  });
+
+  it("continues from the cached copy when the connection drops", async () => {
+    const app = await playVideo();
+    await app.setOnline(false);
+
+    await seekTo(4);
+
+    expect(await screen.findByText(/^Playing file:.* from 4 s/)).toBeVisible();
   });
 
   it("offers the stills and a retry when it cannot load", async () => {
@@ -76,11 +101,9 @@ describe("video", () => {
   });
 
   it("is only streamed when it exceeds the cache's limit for one clip", async () => {
-    const fakeApi = createFakeApi();
-    const [clip] = fakeApi.records.evidence;
-    clip.sizeBytes = CACHED_CLIP_MAX_BYTES + 1;
+    const app = await playOversizedVideo();
+    const [clip] = app.fakeApi.records.evidence;
 
-    const app = await playVideo({ fakeApi });
     await pressButton(app, "Close");
 
     expect(listRequests(app, clip.mediaUrl)).toHaveLength(1);
