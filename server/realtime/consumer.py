@@ -63,8 +63,8 @@ class RealtimeConsumer(AsyncWebsocketConsumer):
                     await self.channel_layer.group_discard(group, self.channel_name)
 
     async def dispatch(self, message: dict[str, Any]) -> None:
-        # The base method switches to a thread for each message to close database connections,
-        # which dominates the cost of a broadcast. database_sync_to_async closes them already.
+        # The base method switches to a thread to close database connections, once for each socket
+        # in a broadcast. database_sync_to_async closes them already.
         await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
