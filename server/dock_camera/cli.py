@@ -92,7 +92,7 @@ def attach_door_line(argv: list[str]) -> list[str]:
 def main(argv: list[str]) -> int:
     """Returns the exit status."""
     arguments = create_parser().parse_args(attach_door_line(argv))
-    # The images are so small that OpenCV's thread pool costs more CPU time than it saves.
+    # One computer runs a process for each door, so each keeps to one core.
     cv2.setNumThreads(1)
     try:
         return arguments.run_command(arguments)

@@ -19,6 +19,7 @@ from pydantic import (
 
 from dock_camera.errors import CameraError, format_validation_error
 from dock_camera.vision.door_line import DoorLine, TruckSide
+from dock_camera.vision.symbols import Symbol
 
 STREAM_SCHEMES = ("rtsp://", "rtsps://")
 
@@ -31,10 +32,16 @@ class AnalysisConfig(BaseModel):
         alias="door_line"
     )
     truck_side: TruckSide
+    # Excludes pallets at the next door, which look smaller.
+    min_marker_width_px: int = Field(default=0, ge=0)
 
     @cached_property
     def door_line(self) -> DoorLine:
         return DoorLine(self.door_line_coordinates, self.truck_side)
+
+    def is_marker(self, symbol: Symbol) -> bool:
+        is_near = symbol.size >= self.min_marker_width_px
+        return is_near and self.marker_pattern.fullmatch(symbol.text) is not None
 
     @field_validator("marker_pattern")
     @classmethod

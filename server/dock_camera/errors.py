@@ -11,7 +11,8 @@ class VideoError(CameraError):
 
 def format_validation_error(error: ValidationError) -> str:
     """Returns one line without the input values, which may be secret."""
-    return "; ".join(
+    messages = dict.fromkeys(
         ": ".join([*map(str, fault["loc"][:1]), fault["msg"].removeprefix("Value error, ")])
         for fault in error.errors()
     )
+    return "; ".join(messages)

@@ -55,7 +55,7 @@ class Watcher:
         with open_camera(self.config) as source:
             logger.info("Video started: %s at %g fps", source.stream.name, source.frame_rate)
             self.error_message = None
-            pipeline = Pipeline(self.config.marker_pattern, self.config.door_line)
+            pipeline = Pipeline(self.config.is_marker, self.config.door_line)
             recorder = Recorder(
                 self.spool, self.clock, self.config.dock, source.stream, recording_id
             )

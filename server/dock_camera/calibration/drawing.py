@@ -41,7 +41,7 @@ def draw_survey(survey: Survey) -> np.ndarray:
     draw_caption(image, "Truck", tip, DOOR_LINE_COLOR)
 
     for symbol in survey.best_symbols:
-        color = MARKER_COLOR if survey.is_marker(symbol) else IGNORED_COLOR
+        color = MARKER_COLOR if survey.config.is_marker(symbol) else IGNORED_COLOR
         cv2.polylines(image, [symbol.corners.astype(np.int32)], True, color, thickness)
         caption = f"{symbol.pixels_per_module:.1f} px/module"
         draw_caption(image, caption, symbol.corners.min(axis=0) - thickness, color)

@@ -55,10 +55,12 @@ def check_keyframe_interval(survey: Survey) -> Finding:
 
 def check_resolution(reads: list[Symbol]) -> Finding:
     pixels_per_module = float(np.median([read.pixels_per_module for read in reads]))
+    width = np.median([read.size for read in reads])
     return grade_value(
         pixels_per_module,
         PIXELS_PER_MODULE_LIMITS,
-        f"{reads[0].text!r}: {pixels_per_module:.1f} pixels per module in {len(reads)} frames.",
+        f"{reads[0].text!r}: {pixels_per_module:.1f} pixels per module, "
+        f"{width:.0f} pixels wide, read in {len(reads)} frames.",
         "zoom in, move the camera closer or print larger markers",
     )
 
@@ -105,7 +107,7 @@ def check_crossings(crossings: list[Crossing]) -> list[Finding]:
 
 def list_findings(survey: Survey, crossings: list[Crossing]) -> list[Finding]:
     ignored = [
-        Finding(Grade.OK, f"{text!r}: ignored, as it does not match marker_pattern.")
+        Finding(Grade.OK, f"{text!r}: ignored by marker_pattern or min_marker_width_px.")
         for text in sorted(survey.ignored_texts)
     ]
     return [

@@ -33,7 +33,7 @@ class Survey:
 
         luma = get_luma_image(frame)
         symbols = self.reader.read_symbols(luma, find_candidates(build_pyramid(luma, time_sec)))
-        markers = [symbol for symbol in symbols if self.is_marker(symbol)]
+        markers = [symbol for symbol in symbols if self.config.is_marker(symbol)]
         for marker in markers:
             self.reads_by_marker[marker.text].append(marker)
         self.ignored_texts.update(symbol.text for symbol in symbols if symbol not in markers)
@@ -42,6 +42,3 @@ class Survey:
         if counts > self.best_counts:
             self.best_image, self.best_symbols = get_color_image(frame), symbols
             self.best_counts = counts
-
-    def is_marker(self, symbol: Symbol) -> bool:
-        return bool(self.config.marker_pattern.fullmatch(symbol.text))

@@ -21,7 +21,7 @@ VERDICTS = {
 def calibrate_camera(config: CameraConfig, duration_sec: float, output_path: Path) -> Grade:
     """Prints a report and writes an annotated JPEG. Returns the worst grade in the report."""
     survey = Survey(config)
-    pipeline = Pipeline(config.marker_pattern, config.door_line)
+    pipeline = Pipeline(config.is_marker, config.door_line)
     crossings = []
     with open_camera(config) as source:
         for frame, time_sec in show_progress(source.read_frames(), duration_sec):

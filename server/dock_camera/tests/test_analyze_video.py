@@ -47,6 +47,16 @@ def test_analysis_continues_after_a_damaged_packet(load_video, tmp_path, capsys)
     assert len(read_results(capsys)) == 1
 
 
+def test_truncated_file_gets_a_warning(load_video, tmp_path, capsys):
+    data = load_video.path.read_bytes()
+    path = tmp_path / "truncated.mp4"
+    path.write_bytes(data[: len(data) // 4])
+
+    analyze_video(path)
+
+    assert "warning: truncated.mp4 has no readable video after" in capsys.readouterr().err
+
+
 def test_missing_file_is_a_one_line_error(tmp_path, capsys):
     assert analyze_video(tmp_path / "dock.mp4") == 1
     assert capsys.readouterr().err == "error: cannot read dock.mp4: No such file or directory\n"
@@ -57,6 +67,10 @@ def test_missing_file_is_a_one_line_error(tmp_path, capsys):
     [
         (lambda: b"<html>", "cannot read dock.mp4: Invalid data found when processing input"),
         (lambda: create_clip().partition(b"mdat")[0] + b"mdat", "dock.mp4 has no decodable frame"),
+        (
+            lambda: create_clip().replace(b"avc", b"zzz"),
+            "dock.mp4 has no video stream in a supported codec",
+        ),
         (lambda: create_clip(size=(64, 48)), "dock.mp4 is 64x48; the minimum is 128"),
     ],
 )

@@ -50,7 +50,7 @@ def test_frame_shows_the_door_line_and_the_marker(calibrate_camera, load_video, 
 def test_small_markers_get_a_warning(calibrate_camera, tmp_path):
     _, report = calibrate_camera(create_video(tmp_path, marker_size_range_mm=(130, 130)))
 
-    assert re.search(r"WARNING .* pixels per module .* print larger markers", report)
+    assert re.search(r"WARNING .* pixels per module, .* print larger markers", report)
 
 
 def test_pattern_that_matches_nothing_fails_and_shows_the_text(calibrate_camera, load_video):

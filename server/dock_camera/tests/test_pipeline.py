@@ -62,6 +62,7 @@ def test_marker_unreadable_on_part_of_its_path_is_followed_in_both_directions(tm
         {"resolution": (1920, 1080), "view_width_m": 1.8, "fps": 8},
         {"symbologies": ("qr",)},
         {"codec": "libx265"},
+        {"scenarios": ("load_fast",), "shutter_sec": 1 / 120},
     ],
     ids=str,
 )
@@ -80,6 +81,13 @@ def test_pallet_parked_on_the_line_gives_no_event_while_similar_markers_pass(tmp
     )
 
     assert list_events(video) == [(codes[0], "loaded"), (codes[1], "unloaded")]
+
+
+@pytest.mark.parametrize(("min_width_px", "expected"), [(50, LOADED), (80, [])])
+def test_marker_of_60_pixels_counts_only_above_the_minimum_width(
+    load_video, min_width_px, expected
+):
+    assert list_events(load_video, min_marker_width_px=min_width_px) == expected
 
 
 def test_pattern_must_match_the_whole_text(load_video):

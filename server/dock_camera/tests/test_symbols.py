@@ -10,7 +10,7 @@ from dock_camera.vision.enhancements import (
     remove_motion_blur,
 )
 from dock_camera.vision.frames import Region, build_pyramid
-from dock_camera.vision.symbols import SymbolReader, decode_region
+from dock_camera.vision.symbols import RETRIES, SymbolReader, decode_region
 
 SSCC = "00395201230000010424"
 QR = zxingcpp.BarcodeFormat.QRCode
@@ -52,7 +52,7 @@ def test_rectangular_data_matrix_is_found_within_one_cycle_of_retries(pixels_per
     image = draw_symbol(pixels_per_module, barcode_format=DATA_MATRIX)
 
     assert image.shape[0] < image.shape[1]
-    assert {symbol.text for symbol in read_symbols(image, frame_count=7)} == {SSCC}
+    assert {symbol.text for symbol in read_symbols(image, frame_count=len(RETRIES))} == {SSCC}
 
 
 def test_gs1_text_has_no_brackets():

@@ -19,12 +19,11 @@ MIN_FRAME_EDGE = 128
 
 class VideoSource:
     def __init__(self, container: InputContainer, name: str) -> None:
-        if not container.streams.video:
-            raise VideoError(f"{name} has no video stream")
+        if not container.streams.video or container.streams.video[0].cctx is None:
+            raise VideoError(f"{name} has no video stream in a supported codec")
         self.container = container
         self.name = name
         self.stream = container.streams.video[0]
-        # Several cameras share one computer, and threads raise the total CPU time.
         self.stream.cctx.thread_count = 1
         self.frame_rate = float(self.stream.guessed_rate or DEFAULT_FRAME_RATE)
         self.tick_sec = float(self.stream.time_base)

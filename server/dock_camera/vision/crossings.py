@@ -19,6 +19,8 @@ MAX_TRANSIT_SEC = 2
 MARKER_TIMEOUT_SEC = 30
 ON_LINE_TIMEOUT_SEC = 12 * 3600
 
+CrossingType = Literal["loaded", "unloaded"]
+
 
 @dataclass(frozen=True)
 class Position:
@@ -30,7 +32,7 @@ class Position:
 @dataclass(frozen=True)
 class Crossing:
     marker_code: str
-    type: Literal["loaded", "unloaded"]
+    type: CrossingType
     time_sec: float
     still: av.VideoFrame | None = None
 
@@ -50,6 +52,7 @@ class MarkerState:
         self.crossing_time_sec = position.time_sec
         # While the marker is beyond the threshold, its position there nearest to the line.
         self.unconfirmed: Position | None = None
+        # Whether the marker got beyond the line while out of view.
         self.has_reappeared = False
 
     def get_progress(self, position: Position) -> float:
@@ -113,13 +116,8 @@ class CrossingDetector:
         crossings = []
         for marker_code, state in list(self.states.items()):
             if state.is_crossing_confirmed(time_sec):
-                crossings.append(
-                    Crossing(
-                        marker_code,
-                        "loaded" if state.side < 0 else "unloaded",
-                        state.crossing_time_sec,
-                    )
-                )
+                crossing_type: CrossingType = "loaded" if state.side < 0 else "unloaded"
+                crossings.append(Crossing(marker_code, crossing_type, state.crossing_time_sec))
                 state.reset_side(state.last)
             if state.is_expired(time_sec):
                 del self.states[marker_code]

@@ -5,6 +5,10 @@ import math
 import cv2
 import numpy as np
 
+MAX_ENLARGEMENT = 2.5
+ENLARGED_EDGE = 280
+
+MAX_BLURRED_GRADIENT_RATIO = 0.7
 SPECTRUM_LENGTH = 256
 CEPSTRUM_SAMPLES_PER_PIXEL = 4
 BLUR_LENGTH_RANGE = (4, 24)
@@ -15,13 +19,22 @@ NOISE_TO_SIGNAL_RATIO = 0.015
 def enlarge_and_sharpen(crop: np.ndarray) -> np.ndarray:
     """Recovers modules of under 3 pixels, and soft focus."""
     sharpened = cv2.addWeighted(crop, 2.5, cv2.GaussianBlur(crop, (0, 0), 1.5), -1.5, 0)
-    scale = min(2.5, 240 / max(crop.shape))
+    scale = min(MAX_ENLARGEMENT, ENLARGED_EDGE / max(crop.shape))
     return cv2.resize(sharpened, None, fx=scale, fy=scale, interpolation=cv2.INTER_CUBIC)
 
 
 def remove_highlights(crop: np.ndarray) -> np.ndarray:
     """Removes the thin bright lines that creases in stretch wrap reflect."""
     return cv2.morphologyEx(crop, cv2.MORPH_OPEN, np.ones((3, 3), np.uint8))
+
+
+def has_motion_blur(image: np.ndarray, direction: np.ndarray) -> bool:
+    """A sharp symbol has as much gradient energy along direction as across it."""
+    x, y = direction.tolist()
+    horizontal, vertical = cv2.spatialGradient(image)
+    along = cv2.norm(cv2.addWeighted(horizontal, x, vertical, y, 0))
+    across = cv2.norm(cv2.addWeighted(horizontal, -y, vertical, x, 0))
+    return along < across * MAX_BLURRED_GRADIENT_RATIO
 
 
 def compute_row_cepstrum(image: np.ndarray) -> np.ndarray:

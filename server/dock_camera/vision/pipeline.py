@@ -1,8 +1,7 @@
 """Runs the whole analysis: decoded frames in, door line crossings out."""
 
 import math
-import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import replace
 
 import av
@@ -11,6 +10,7 @@ from dock_camera.vision.crossings import Crossing, CrossingDetector, Position
 from dock_camera.vision.door_line import DoorLine
 from dock_camera.vision.frames import TimedFrame, get_luma_image
 from dock_camera.vision.stills import StillSelector
+from dock_camera.vision.symbols import Symbol
 from dock_camera.vision.tracker import MarkerTracker
 
 # Frames that follow sooner are skipped, so a high frame rate costs only its decoding.
@@ -18,9 +18,9 @@ MIN_FRAME_INTERVAL_SEC = 0.07
 
 
 class Pipeline:
-    def __init__(self, marker_pattern: re.Pattern[str], door_line: DoorLine) -> None:
+    def __init__(self, is_marker: Callable[[Symbol], bool], door_line: DoorLine) -> None:
         self.door_line = door_line
-        self.tracker = MarkerTracker(marker_pattern, door_line.truck_direction)
+        self.tracker = MarkerTracker(is_marker, door_line.truck_direction)
         self.detector = CrossingDetector()
         self.stills = StillSelector()
         self.previous_frame: av.VideoFrame | None = None

@@ -2,7 +2,7 @@
 
 import itertools
 import math
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from functools import partial
 
@@ -12,6 +12,7 @@ import zxingcpp
 from dock_camera.vision.candidates import Candidate
 from dock_camera.vision.enhancements import (
     enlarge_and_sharpen,
+    has_motion_blur,
     remove_highlights,
     remove_motion_blur,
 )
@@ -25,7 +26,8 @@ CROP_RADIUS = 0.9
 MIN_CROP_EDGE = 16
 # A crop with a longer edge is halved first.
 MAX_CROP_EDGE = 440
-MAX_ENHANCED_CROP_EDGE = 280
+# Only small symbols need enhancement, and blur makes their candidates too large.
+MAX_ENHANCED_SIZE = 150
 
 MAX_FAILURE_COUNT = 4
 MAX_RETRY_COUNT = 2
@@ -46,11 +48,11 @@ class Symbol(Region):
 def decode_region(
     luma: np.ndarray, region: Region, enhance: Enhancement | None = None
 ) -> Symbol | None:
-    crop, origin = crop_square(luma, region.center, region.size * CROP_RADIUS)
+    size = min(region.size, MAX_ENHANCED_SIZE) if enhance else region.size
+    crop, origin = crop_square(luma, region.center, size * CROP_RADIUS)
     if min(crop.shape) < MIN_CROP_EDGE:
         return None
-    max_edge = MAX_ENHANCED_CROP_EDGE if enhance else MAX_CROP_EDGE
-    reduced = halve_image(crop) if max(crop.shape) > max_edge else crop
+    reduced = halve_image(crop) if max(crop.shape) > MAX_CROP_EDGE else crop
     image = enhance(reduced) if enhance else reduced
     barcode = zxingcpp.read_barcode(image, FORMATS, try_downscale=False, try_invert=False)
     if barcode is None:
@@ -76,6 +78,16 @@ def decode_wider_region(luma: np.ndarray, region: Region) -> Symbol | None:
     return decode_region(luma, Region(region.center, region.size * 2))
 
 
+# An odd length gives each of a frame's two retries every kind in turn.
+RETRIES: list[Callable[[np.ndarray, Region], Symbol | None]] = [
+    partial(decode_region, enhance=enlarge_and_sharpen),
+    decode_wider_region,
+    partial(decode_region, enhance=enlarge_and_sharpen),
+    partial(decode_region, enhance=enlarge_and_sharpen),
+    partial(decode_region, enhance=remove_highlights),
+]
+
+
 class SymbolReader:
     """Spends a bounded number of failed attempts on each frame.
 
@@ -83,13 +95,8 @@ class SymbolReader:
     """
 
     def __init__(self, travel_direction: np.ndarray) -> None:
-        deblur = partial(remove_motion_blur, direction=travel_direction)
-        enlarged = partial(decode_region, enhance=enlarge_and_sharpen)
-        deblurred = partial(decode_region, enhance=deblur)
-        opened = partial(decode_region, enhance=remove_highlights)
-        self.retries: Iterator[Callable[[np.ndarray, Region], Symbol | None]] = itertools.cycle(
-            [enlarged, deblurred, decode_wider_region, deblurred, enlarged, deblurred, opened]
-        )
+        self.travel_direction = travel_direction
+        self.retries = itertools.cycle(RETRIES)
 
     def read_symbols(
         self,
@@ -112,10 +119,17 @@ class SymbolReader:
 
             symbol = decode_region(luma, candidate)
             if symbol is None and not is_weak and failure_count < MAX_RETRY_COUNT:
-                symbol = next(self.retries)(luma, candidate)
+                symbol = self.retry_candidate(luma, candidate)
             if symbol and not symbol.is_centered_in(symbols):
                 symbols.append(symbol)
                 excluded_regions.append(symbol)
             else:
                 failure_count += 1
         return symbols
+
+    def retry_candidate(self, luma: np.ndarray, candidate: Candidate) -> Symbol | None:
+        interior, _ = crop_square(luma, candidate.center, candidate.size / 3)
+        if has_motion_blur(interior, self.travel_direction):
+            deblur = partial(remove_motion_blur, direction=self.travel_direction)
+            return decode_region(luma, candidate, deblur)
+        return next(self.retries)(luma, candidate)

@@ -5,8 +5,8 @@ before and after, so a marker need not be readable on both sides of the door lin
 """
 
 import math
-import re
 from collections import deque
+from collections.abc import Callable
 from dataclasses import dataclass, field
 
 import numpy as np
@@ -45,9 +45,8 @@ class AnalyzedFrame:
     def advance_track(self, track: Track, adjacent: Pyramid) -> bool:
         """Moves track to this frame, from the side of adjacent. Returns whether it was found."""
         center = track.find_center(self.pyramid, track.time_sec == adjacent.time_sec)
-        if center is None or any(
-            region.contains(center) for region in self.regions_by_code.values()
-        ):
+        claimed_regions = self.regions_by_code.values()
+        if center is None or any(region.contains(center) for region in claimed_regions):
             return False
         track.move_to(center, self.pyramid.time_sec)
         return True
@@ -61,8 +60,8 @@ class AnalyzedFrame:
 
 
 class MarkerTracker:
-    def __init__(self, marker_pattern: re.Pattern[str], travel_direction: np.ndarray) -> None:
-        self.marker_pattern = marker_pattern
+    def __init__(self, is_marker: Callable[[Symbol], bool], travel_direction: np.ndarray) -> None:
+        self.is_marker = is_marker
         self.reader = SymbolReader(travel_direction)
         self.tracks: dict[str, Track] = {}
         self.history: deque[AnalyzedFrame] = deque()
@@ -76,7 +75,7 @@ class MarkerTracker:
         frame = AnalyzedFrame(build_pyramid(luma, time_sec))
         self.advance_tracks(frame)
         for symbol in self.redecode_markers(luma, frame) + self.search_symbols(luma, frame):
-            if self.marker_pattern.fullmatch(symbol.text):
+            if self.is_marker(symbol):
                 self.start_track(symbol, frame)
         observations = self.list_observations(self.history[-1]) if self.history else []
 

@@ -63,7 +63,7 @@ def remux_video(video, path, rotation_deg=0):
 
 def find_crossings(video, **settings):
     config = AnalysisConfig(**video.settings | settings)
-    pipeline = Pipeline(config.marker_pattern, config.door_line)
+    pipeline = Pipeline(config.is_marker, config.door_line)
     with open_video(str(video.path), video.path.name) as source:
         return list(pipeline.find_crossings(source.read_frames()))
 
