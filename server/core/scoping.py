@@ -1,6 +1,5 @@
 """Base views whose queryset holds only the rows of the user's sites."""
 
-from collections.abc import Sequence
 from functools import cache, cached_property
 from typing import Any, Protocol, cast, final
 from uuid import UUID
@@ -79,7 +78,7 @@ class SiteScopedListView(ListModelMixin, SiteScopedView):
     # For a nested list, the model of the id in the path.
     parent_model: type[Model] | None = None
 
-    def paginate_queryset(self, queryset: Any) -> Sequence[Any] | None:
+    def paginate_queryset(self, queryset: Any) -> list[Any] | None:
         page = super().paginate_queryset(queryset)
         # A row proves that the parent is in scope, so only an empty page needs the query.
         if not page and self.parent_model:

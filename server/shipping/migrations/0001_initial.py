@@ -1,5 +1,6 @@
 import uuid
 
+import django.contrib.postgres.fields
 import django.contrib.postgres.indexes
 import django.db.models.deletion
 from django.conf import settings
@@ -246,6 +247,12 @@ class Migration(migrations.Migration):
                 ("has_evidence", models.BooleanField(default=False)),
                 ("search_text", models.TextField(default="")),
                 ("plate_key", models.TextField(default="")),
+                (
+                    "asset_keys",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.TextField(), default=list, size=None
+                    ),
+                ),
                 ("updated_at", models.DateTimeField()),
                 (
                     "site",
@@ -665,9 +672,9 @@ class Migration(migrations.Migration):
             model_name="shipment",
             index=django.contrib.postgres.indexes.GinIndex(
                 fastupdate=False,
-                fields=["search_text", "plate_key"],
+                fields=["search_text", "plate_key", "asset_keys"],
                 name="shipment_search",
-                opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+                opclasses=["gin_trgm_ops", "gin_trgm_ops", "array_ops"],
             ),
         ),
         migrations.AddConstraint(

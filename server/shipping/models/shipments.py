@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
@@ -46,6 +47,8 @@ class Shipment(UuidModel):
     # The upper-case number, WMS id and order reference, one on each line.
     search_text = models.TextField(default="")
     plate_key = models.TextField(default="")
+    # The upper-case WMS ids of the manifest, so that a search needs one index and no join.
+    asset_keys = ArrayField(models.TextField(), default=list)
     # The time of the latest message that changed the shipment.
     updated_at = models.DateTimeField()
 
@@ -61,8 +64,8 @@ class Shipment(UuidModel):
             models.Index(fields=["site", "id"], condition=Q(closed_at=None), name="shipment_open"),
             models.Index(fields=["site"], condition=Q(is_at_dock=True), name="shipment_at_dock"),
             GinIndex(
-                fields=["search_text", "plate_key"],
-                opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+                fields=["search_text", "plate_key", "asset_keys"],
+                opclasses=["gin_trgm_ops", "gin_trgm_ops", "array_ops"],
                 fastupdate=False,
                 name="shipment_search",
             ),

@@ -2,11 +2,14 @@
 
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef
+from django.db.models.functions import Upper
 from django.utils import timezone
 
 from accounts.models import Site
 from core.grouping import group_rows
-from shipping.models import Asset, AssetRecord, ManifestEntry, ShipmentRecord
+from shipping.models import Asset, AssetRecord, ManifestEntry, Shipment, ShipmentRecord
 from shipping.recompute.event_links import relink_events
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
@@ -60,6 +63,12 @@ def apply_records(asset: Asset, records: list[AssetRecord], entries: list[Manife
     asset.marker_released_at = shipment.dispatched_at if shipment else None
 
 
+def save_asset_keys(shipment_ids: set[UUID]) -> None:
+    entries = ManifestEntry.objects.filter(shipment=OuterRef("id"), ended_at=None)
+    asset_keys = ArraySubquery(entries.values(key=Upper("asset__wms_id")))
+    Shipment.objects.filter(id__in=shipment_ids).update(asset_keys=asset_keys)
+
+
 def save_entries(scope: RecomputeScope, entries: dict[UUID, ManifestEntry]) -> None:
     stored_entries = list(ManifestEntry.objects.filter(asset__in=scope.record_asset_ids))
     for stored_entry in stored_entries:
@@ -68,8 +77,10 @@ def save_entries(scope: RecomputeScope, entries: dict[UUID, ManifestEntry]) -> N
             entry.load_event_id = stored_entry.load_event_id
             entry.load_periods = stored_entry.load_periods
             entry.dispatched_outcome = stored_entry.dispatched_outcome
-    for entry in RowSnapshot(ManifestEntry, stored_entries).replace_rows(entries.values()):
+    changed_entries = RowSnapshot(ManifestEntry, stored_entries).replace_rows(entries.values())
+    for entry in changed_entries:
         scope.add_summary(entry.shipment_id, entry.ended_at or entry.started_at)
+    save_asset_keys({entry.shipment_id for entry in changed_entries})
 
 
 def recompute_assets(site: Site, scope: RecomputeScope) -> None:

@@ -1,19 +1,15 @@
 from django.db.models import Q, QuerySet
 
-from shipping.models import Asset, ManifestEntry, Shipment
+from shipping.models import Asset, Shipment
 from shipping.rules.identifiers import normalize_plate
 from shipping.rules.marker_holders import find_marker_holder
 from shipping.rules.markers import normalize_marker_code
 
 
 def search_shipments(shipments: QuerySet[Shipment], text: str) -> QuerySet[Shipment]:
-    condition = Q(search_text__contains=text.upper())
+    condition = Q(search_text__contains=text.upper()) | Q(asset_keys__contains=[text.upper()])
     if plate_key := normalize_plate(text):
         condition |= Q(plate_key__contains=plate_key)
-    # Read apart: as a subquery under OR, it would stop PostgreSQL from using the trigram index.
-    entries = ManifestEntry.objects.filter(asset__wms_id__in={text, text.upper()}, ended_at=None)
-    if shipment_ids := list(entries.values_list("shipment_id", flat=True)):
-        condition |= Q(id__in=shipment_ids)
     return shipments.filter(condition)
 
 
