@@ -34,18 +34,19 @@ function CameraPreview({ children, ...cameraProps }) {
     );
   }
   return (
-    <>
+    <View style={styles.preview}>
       <camera.CameraView
         style={StyleSheet.absoluteFill}
         onMountError={() => setHasMountFailed(true)}
         {...cameraProps}
       />
       {children}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: "hidden", backgroundColor: colors.primary },
+  frame: { overflow: "hidden" },
+  preview: { flex: 1, backgroundColor: colors.primary },
   failure: { flex: 1, backgroundColor: colors.background },
 });

@@ -14,8 +14,7 @@ function describeFailure(failure, siteName) {
       return {
         tone: "info",
         title: "That's a product or lot barcode",
-        message:
-          "Scan the pallet's own code. It usually starts with (00), at the bottom of the label.",
+        message: "Scan the pallet's own code. It usually starts with (00).",
       };
     case "offline":
       return {
