@@ -1,3 +1,5 @@
+import { writeFile } from "node:fs/promises";
+
 import { test as baseTest } from "@playwright/test";
 
 import { openApp } from "./appActions";
@@ -21,8 +23,9 @@ export const test = baseTest.extend({
 
   feed: ({ server }, provideFixture) => provideFixture(createFeed(server.url)),
 
-  page: async ({ page, server }, provideFixture) => {
+  page: async ({ page, server }, provideFixture, testInfo) => {
     await openApp(page, server.url);
     await provideFixture(page);
+    await writeFile(testInfo.outputPath("server.log"), server.takeLog());
   },
 });

@@ -29,15 +29,15 @@ export async function runPython(commandArguments, environment) {
 }
 
 /** Starts a Python process, waits until it listens on `port`, and returns its stop function. */
-export async function startPythonListener(commandArguments, port, environment) {
+export async function startPythonListener(commandArguments, port, environment, outputChunks = []) {
   const child = spawn(PYTHON_PATH, commandArguments, { ...getOptions(environment), stdio: "pipe" });
-  let output = "";
-  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on("data", (chunk) => outputChunks.push(chunk));
   const exit = once(child, "exit");
 
   await Promise.race([waitUntilPortOpen(port), exit]);
   if (child.exitCode !== null) {
-    throw new Error(`python ${commandArguments.join(" ")} exited:\n${output}`);
+    throw new Error(`python ${commandArguments.join(" ")} exited:\n${outputChunks.join("")}`);
   }
   return async () => {
     child.kill("SIGKILL");

@@ -30,15 +30,18 @@ export async function startServer({ databaseSuffix, prepareArguments = [], envir
     runPython(["manage.py", ...commandArguments], serverEnvironment);
 
   await runCommand("prepare_dev_database", "--reset", ...prepareArguments);
+  const outputChunks = [];
   const stopProcess = await startPythonListener(
     ["-m", "uvicorn", "config.asgi:application", "--port", String(port)],
     port,
     serverEnvironment,
+    outputChunks,
   );
 
   return {
     url,
     runCommand,
+    takeLog: () => outputChunks.splice(0).join(""),
     async stop() {
       await stopProcess();
       await rm(mediaDirectory, { recursive: true });
