@@ -9,6 +9,9 @@ import { selectCachedRecord } from "@/store/cachedRecordSelectors";
 export function useRecord(endpoint, id) {
   const query = useRemoteData(endpoint, id ?? skipToken);
   const cachedRow = useSelector((state) => (id ? selectCachedRecord(state, id) : undefined));
-  const data = pickNewerRecord(query.data, cachedRow);
+  // Reports and users have no updatedAt, so their last fetched copy counts as the newest.
+  const data = cachedRow?.updatedAt
+    ? pickNewerRecord(query.data, cachedRow)
+    : (cachedRow ?? query.data);
   return { ...query, data, isLoading: query.isLoading && !data };
 }

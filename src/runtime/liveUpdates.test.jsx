@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { MAX_DELAY_MS } from "@/realtime/tagBuffer";
+
 import { buildAssetEvent, buildShipment, getPastInstant } from "../../dev/fakeApi/recordBuilders";
 import { disconnectSocket, publishChanges } from "../../dev/testing/liveUpdates";
 import { listRequests, pressTab } from "../../dev/testing/queries";
@@ -51,6 +53,55 @@ it("updates a report in the damage list", async () => {
   await publishChanges(app, { damageReports: [report] });
 
   expect(await screen.findByText(/LPN9999/)).toBeOnTheScreen();
+});
+
+describe("for a timeline that is off screen", () => {
+  let app;
+  let params;
+
+  beforeEach(async () => {
+    app = await renderApp();
+    const { assets, assetEvents } = app.fakeApi.records;
+    params = { assetId: assets[0].id, tab: "timeline" };
+    await app.navigate("AssetDetail", params);
+    await screen.findByText(/Inbound 1/);
+    await app.goBack();
+
+    assetEvents.push(buildAssetEvent({ asset: assets[0], type: "moved", location: "Rack 99" }));
+    await publishChanges(app, { assets: [assets[0]] });
+    await act(() => jest.advanceTimersByTimeAsync(MAX_DELAY_MS));
+  });
+
+  it("keeps the cached events readable offline", async () => {
+    await app.setOnline(false);
+
+    await app.navigate("AssetDetail", params);
+
+    expect(await screen.findByText(/Inbound 1/)).toBeOnTheScreen();
+  });
+
+  it("loads the new event when the timeline is next shown", async () => {
+    await app.navigate("AssetDetail", params);
+
+    expect(await screen.findByText(/Rack 99/)).toBeOnTheScreen();
+  });
+});
+
+it("opens a changed report offline from the list's newer copy", async () => {
+  const app = await renderApp();
+  const [report] = app.fakeApi.records.damageReports;
+  await pressTab(app, "Damage");
+  await app.navigate("DamageReport", { reportId: report.id });
+  await act(() => jest.advanceTimersByTimeAsync(MAX_DELAY_MS));
+  await app.goBack();
+  report.wmsId = "LPN9999";
+  await publishChanges(app, { damageReports: [report] });
+  await screen.findByText("LPN9999");
+  await app.setOnline(false);
+
+  await app.navigate("DamageReport", { reportId: report.id });
+
+  expect(await screen.findByRole("button", { name: "Pallet LPN9999" })).toBeOnTheScreen();
 });
 
 it("refetches once for a burst of messages", async () => {

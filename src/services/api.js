@@ -1,6 +1,7 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 import { REHYDRATE } from "redux-persist";
 
+import { QUERY_CACHE_LIFETIME_MS } from "@/config";
 import { serializeHttpError } from "@/lib/httpError";
 
 async function sendRequest(config, { extra, signal }) {
@@ -16,8 +17,8 @@ async function sendRequest(config, { extra, signal }) {
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: ["Shipment", "Asset", "DamageReport", "DamageType", "User"],
-  // Results stay for a day after their screen closes, so that they can be read offline.
-  keepUnusedDataFor: 24 * 60 * 60,
+  // Results stay after their screen closes, so that they can be read offline.
+  keepUnusedDataFor: QUERY_CACHE_LIFETIME_MS / 1000,
   refetchOnMountOrArgChange: true,
   // By default, one slow request would hold back every live update.
   invalidationBehavior: "immediately",

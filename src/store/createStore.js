@@ -3,6 +3,7 @@ import { persistStore } from "redux-persist";
 
 import { api } from "@/services/api";
 import { createRootReducer } from "@/store/createRootReducer";
+import { retainQueryResults } from "@/store/retainQueryResults";
 
 /** Creates the store. `rehydration` resolves once the persisted state has been read. */
 export function createStore(thunkDependencies) {
@@ -14,7 +15,7 @@ export function createStore(thunkDependencies) {
         // Both checks traverse the whole query cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(retainQueryResults, api.middleware),
   });
 
   let persistor;
