@@ -6,11 +6,11 @@ import { downloadDocument } from "@/offline/documentDownloads";
 const NO_PROGRESS = { bytesWritten: 0, totalBytes: -1 };
 
 /**
- * Downloads a document of `shipment`, opens the share sheet and calls `onShared` once that closes.
+ * Downloads a document of `shipment` and opens the share sheet.
  * `download` is null, or {documentType, progress}, or {documentType, hasFailed}.
  * Unmounting cancels the download.
  */
-export function useDocumentSharing(shipment, onShared) {
+export function useDocumentSharing(shipment) {
   const dependencies = useDependencies();
   const [download, setDownload] = useState(null);
   const abortControllerRef = useRef(null);
@@ -29,7 +29,7 @@ export function useDocumentSharing(shipment, onShared) {
       const file = await downloadDocument(dependencies, shipment, documentType, options);
       if (signal.aborted) return;
       await dependencies.device.sharing.shareFile(file);
-      onShared();
+      setDownload(null);
     } catch {
       if (!signal.aborted) setDownload({ documentType, hasFailed: true });
     }

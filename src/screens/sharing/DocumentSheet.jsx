@@ -7,11 +7,12 @@ import { useDocumentSharing } from "@/hooks/useDocumentSharing";
 import DownloadProgress from "@/screens/sharing/DownloadProgress";
 
 /**
- * Offers `documentTypes` for sharing. Mount it to open it. It stays open under the share sheet,
- * because iOS cannot present one from a modal that is closing.
+ * Offers `documentTypes` for sharing. Mount it to open it. Only the user closes it: iOS can report
+ * a share as finished while the share sheet is still up, and a modal that is unmounted then
+ * dismisses that sheet instead of itself and blocks the app.
  */
 export default function DocumentSheet({ shipment, documentTypes, onClose }) {
-  const { download, shareDocument } = useDocumentSharing(shipment, onClose);
+  const { download, shareDocument } = useDocumentSharing(shipment);
   const { isOnline } = useConnectionState();
 
   function renderContent() {

@@ -54,17 +54,16 @@ describe("on Proof of load", () => {
     expect(screen.queryByRole("button", { name: "Share proof" })).toBeNull();
   });
 
-  it("closes after the share sheet does", async () => {
+  it("offers the documents again after a share", async () => {
     const app = await openProofSheet();
     const shareSheet = Promise.withResolvers();
     app.device.sharing.shareFile.mockReturnValue(shareSheet.promise);
     await pressButton(app, PDF_LABEL);
     await waitForSharedFile(app);
-    expect(screen.getByText("Share SH-1042")).toBeVisible();
 
     await act(async () => shareSheet.resolve());
 
-    expect(screen.queryByText("Share SH-1042")).toBeNull();
+    expect(screen.getByRole("button", { name: ZIP_LABEL })).toBeVisible();
   });
 
   it("shows the download's progress", async () => {
