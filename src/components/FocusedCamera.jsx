@@ -17,9 +17,15 @@ export default function FocusedCamera({ style, ...previewProps }) {
   );
 }
 
-function CameraPreview({ children, ...cameraProps }) {
+function CameraPreview({ enableTorch, onCameraReady, children, ...cameraProps }) {
   const { camera } = useDevice();
   const [hasMountFailed, setHasMountFailed] = useState(false);
+  const [isReady, setIsReady] = useState(false);
+
+  function handleCameraReady() {
+    setIsReady(true);
+    onCameraReady?.();
+  }
 
   if (hasMountFailed) {
     return (
@@ -37,6 +43,9 @@ function CameraPreview({ children, ...cameraProps }) {
     <View style={styles.preview}>
       <camera.CameraView
         style={StyleSheet.absoluteFill}
+        // iOS switches the torch off when the capture session starts.
+        enableTorch={isReady && enableTorch}
+        onCameraReady={handleCameraReady}
         onMountError={() => setHasMountFailed(true)}
         {...cameraProps}
       />

@@ -43,6 +43,8 @@ export default function DamageCamera({ photos, onCapture, onClose }) {
           <FocusedCamera
             ref={cameraRef}
             enableTorch={isTorchOn}
+            // Without this, iOS stores a photo taken in landscape on its side.
+            responsiveOrientationWhenOrientationLocked
             onCameraReady={() => setIsReady(true)}
             style={styles.preview}
           >
