@@ -25,8 +25,9 @@ export default function CodeEntry({ isActive, isSearching, onSubmit }) {
 
   async function submitScan(code) {
     await onSubmit(code);
-    // A scanner's Tab suffix has moved the focus to the manual entry field.
-    inputRef.current?.blur();
+    // A scanner's Tab suffix has moved the focus to the manual entry field. The scanner input
+    // takes it back on mount; after blur(), Android with a keyboard would refocus the first field.
+    setIsEditing(false);
   }
 
   return (

@@ -86,6 +86,18 @@ describe("in the app", () => {
     expect(listLookedUpCodes(app)).toEqual(["X1", "PAL-0002"]);
   });
 
+  it("takes the focus back after a Tab suffix moved it to the manual entry field", async () => {
+    jest.useFakeTimers();
+    app.fakeApi.switches.latencyMs = 200;
+    await fireEvent.changeText(getScannerInput(), "X1");
+
+    await fireEvent(getScannerInput(), "blur");
+    await fireEvent(screen.getByLabelText("Marker code or WMS ID"), "focus");
+    await screen.findByText("Marker not registered");
+
+    expect(getScannerInput()).toHaveProp("autoFocus", true);
+  });
+
   it("leaves the keyboard to the manual entry field while that has the focus", async () => {
     await fireEvent(screen.getByLabelText("Marker code or WMS ID"), "focus");
 
