@@ -23,7 +23,11 @@ export default function ConfirmDialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+      >
         <Card style={styles.dialog}>
           <Text role="heading" style={textStyles.title}>
             {title}
