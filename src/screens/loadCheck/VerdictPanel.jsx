@@ -64,7 +64,12 @@ export default function VerdictPanel({ verdict, loadCheck, staleNote }) {
   const display = VERDICT_DISPLAYS[verdict];
   const { color, backgroundColor } = getPanelColors(display);
   return (
-    <View aria-live="polite" style={[styles.panel, { backgroundColor }]}>
+    <View
+      aria-live="polite"
+      // A flattened view has no native children whose changes TalkBack could announce.
+      collapsable={false}
+      style={[styles.panel, { backgroundColor }]}
+    >
       <Text style={[textStyles.overline, display.tone && { color }]}>Load check</Text>
       {display.title ? (
         <VerdictText display={display} loadCheck={loadCheck} color={color} />
