@@ -54,7 +54,7 @@ export default function DockAssignmentForm({ shipment }) {
       <Card title={joinDetails(shipment.number, shipment.truckPlate)}>
         <Text style={textStyles.title}>{describeDockAssignment(shipment, formatRecentTime)}</Text>
       </Card>
-      <DockChangeTabs control={control} hasAssignment={shipment.dock !== null} />
+      <DockChangeTabs control={control} shipment={shipment} />
       <DockField control={control} shipment={shipment} />
       {!startsNow && <StartTimeFields control={control} validateStartTime={validateStartTime} />}
       <DiscardChangesDialog hasChanges={isDirty && !isSubmitSuccessful} />

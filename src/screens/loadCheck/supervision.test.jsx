@@ -57,6 +57,15 @@ describe("docks", () => {
     expect(await saveDock(app)).toEqual({ dock: "D1" });
   });
 
+  it("warns that a moved truck without a plate loses its loaded pallets", async () => {
+    shipment.truckPlate = null;
+    const app = await openDockForm();
+
+    await app.user.press(screen.getByRole("tab", { name: "Truck moved" }));
+
+    expect(screen.getByText(/will show as on another truck/)).toBeOnTheScreen();
+  });
+
   it("keeps the exact start time when only the dock is corrected", async () => {
     const app = await openDockForm();
 
