@@ -1,6 +1,7 @@
 import pytest
+from django.utils import timezone
 
-from shipping.tests.feed import format_minute
+from shipping.tests.feed import format_minute, get_time
 
 pytestmark = pytest.mark.usefixtures("two_trucks")
 
@@ -71,3 +72,34 @@ def test_start_time_in_the_future_is_refused(put_dock):
     response = put_dock("A", dock="D1", startedAt="2999-01-01T00:00:00Z")
 
     assert (response.status_code, list(response.json()["fields"])) == (422, ["startedAt"])
+
+
+class TestSharedTruck:
+    @pytest.fixture(autouse=True)
+    def share_truck(self, feed, two_trucks):
+        feed.post_shipment("C", 10, ["C1"], status="loading", dock="D1", truckPlate="AA-1")
+
+    def test_correction_applies_to_every_shipment_on_the_truck(self, feed, put_dock):
+        put_dock("A", dock="D3", startedAt=format_minute(0))
+
+        assert (feed.get_shipment("A").dock, feed.get_shipment("C").dock) == ("D3", "D3")
+
+    def test_correction_keeps_the_start_time_of_the_other_shipment(self, feed, put_dock):
+        put_dock("A", dock="D3", startedAt=format_minute(5))
+
+        assert feed.get_shipment("C").dock_started_at == get_time(10)
+
+    def test_correction_keeps_the_loads_made_at_the_previous_dock(self, feed, put_dock):
+        feed.post_loads(["A1"], -25, dock="D1")
+        feed.post_shipment("C", 60, dock="D4")
+
+        put_dock("A", dock="D3", startedAt=format_minute(60))
+
+        assert (feed.get_shipment("A").dock, feed.get_counts("A")) == ("D3", (1, 2))
+
+    def test_moved_truck_stays_at_its_dock_after_the_first_dispatch(self, feed, put_dock):
+        put_dock("A", dock="D3")
+
+        feed.post_shipment("A", status="dispatched", at=timezone.now().isoformat())
+
+        assert feed.get_shipment("C").is_at_dock is True
