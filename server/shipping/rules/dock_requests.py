@@ -42,7 +42,7 @@ class AssignmentBuilder:
         dock = self.wms_content.get("dock") or ""
         dock_key = normalize_dock(dock)
         is_loading = self.wms_content.get("status") in LOAD_STATUSES
-        is_new_dock = is_loading and dock_key != self.wms_dock_key
+        is_new_dock = is_loading and dock_key not in ("", self.wms_dock_key)
 
         current = self.assignments[-1] if self.assignments else None
         if current and not current.plate_key and (not is_new_dock or dock_key == current.dock_key):

@@ -27,7 +27,7 @@ def is_same_truck(previous: DockAssignment, assignment: DockAssignment) -> bool:
     """Compares two successive assignments of one shipment."""
     if previous.plate_key or assignment.plate_key:
         return previous.plate_key == assignment.plate_key
-    return assignment.dock_key in ("", previous.dock_key)
+    return previous.dock_key == assignment.dock_key
 
 
 def assign_trucks(assignments: list[DockAssignment]) -> None:

@@ -23,6 +23,12 @@ def test_planned_dock_is_assigned_when_loading_starts(feed):
     assert start_loading(feed, "A", 10).dock == "D1"
 
 
+def test_record_with_a_null_dock_keeps_the_assignment(feed):
+    start_loading(feed, "A", 0, dock="D1")
+
+    assert start_loading(feed, "A", 10, dock=None).is_at_dock is True
+
+
 def test_dock_names_ignore_case_and_outer_spaces(feed, get_check):
     start_loading(feed, "A", 0, dock="D1")
     feed.post_loads(["A1"], 5, dock=" d1 ")
