@@ -8,13 +8,16 @@ from shipping.models import Asset, ManifestEntry, ShipmentRecord
 from shipping.rules.times import MAX_TIME
 
 
-def get_manifest_order(record: ShipmentRecord) -> tuple[datetime, datetime, str]:
+def get_manifest_order(record: ShipmentRecord) -> tuple[datetime, datetime, str, str]:
     """Among records with one time, a shipment that closes first lists the asset first."""
-    return record.at, record.shipment.closed_at or MAX_TIME, record.content_hash
+    shipment = record.shipment
+    return record.at, shipment.closed_at or MAX_TIME, shipment.wms_shipment_id, record.content_hash
 
 
-def get_entry_order(entry: ManifestEntry) -> tuple[datetime, datetime]:
-    return entry.started_at, entry.ended_at or entry.shipment.closed_at or MAX_TIME
+def get_entry_order(entry: ManifestEntry) -> tuple[datetime, datetime, str]:
+    """Breaks ties as get_manifest_order does."""
+    ended_at = entry.ended_at or entry.shipment.closed_at or MAX_TIME
+    return entry.started_at, ended_at, entry.shipment.wms_shipment_id
 
 
 def derive_manifest_entries(
@@ -37,6 +40,9 @@ def derive_manifest_entries(
                 current.ended_at = record.at
         elif is_listed:
             if current and record.at < (current.shipment.closed_at or MAX_TIME):
+                # A cancellation that repeats its manifest takes no asset from an open shipment.
+                if record.at == record.shipment.cancelled_at:
+                    continue
                 current.ended_at = record.at
             entries.append(
                 ManifestEntry(

@@ -1,10 +1,12 @@
 """Random messages, contradictory ones included, give one state in any order of arrival."""
 
 from random import Random
+from uuid import UUID
 
 import pytest
 from django.db import transaction
 
+from accounts.tests.factories import SiteFactory
 from shipping.models import Asset, AssetEvent, DockAssignment, LoadDiscrepancy, Shipment
 from shipping.tests.delivery import deliver_messages, shuffle_and_repeat
 from shipping.tests.feed import build_event, build_shipment
@@ -75,7 +77,9 @@ def get_state_after(site, messages):
 
 
 @pytest.mark.parametrize("seed", range(25))
-def test_any_order_and_repetition_gives_the_same_state(site, seed):
+def test_any_order_and_repetition_gives_the_same_state(db, seed):
+    # The site's id breaks ties between dock assignments, so a seed needs a fixed one to reproduce.
+    site = SiteFactory(id=UUID(int=seed))
     random = Random(seed)
     messages = [
         *(create_shipment_message(random) for _ in range(18)),
@@ -85,3 +89,13 @@ def test_any_order_and_repetition_gives_the_same_state(site, seed):
     state = get_state_after(site, shuffle_and_repeat(messages, random))
 
     assert state == get_state_after(site, messages)
+
+
+def test_shipments_that_close_at_one_time_with_one_pallet_give_the_same_state(site):
+    messages = [
+        (None, build_shipment("A", 30, ["P1"], status="cancelled")),
+        ("wms", build_event("P1", "loaded", 10)),
+        (None, build_shipment("B", 30, ["P1"], status="dispatched")),
+    ]
+
+    assert get_state_after(site, messages) == get_state_after(site, messages[::-1])

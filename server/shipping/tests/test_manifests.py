@@ -132,3 +132,12 @@ def test_pallet_that_left_on_one_shipment_is_not_loaded_for_the_next(feed):
     shipment = feed.post_shipment("B", 600, ["P1"])
 
     assert (shipment.loaded_asset_count, shipment.has_discrepancy) == (0, False)
+
+
+def test_cancellation_that_repeats_its_manifest_takes_no_pallet_from_an_open_shipment(feed):
+    feed.post_shipment("A", 0, ["P1"])
+    feed.post_shipment("B", 10, ["P1", "P2"])
+
+    feed.post_shipment("A", 20, ["P1"], status="cancelled")
+
+    assert feed.get_counts("B") == (0, 2)
