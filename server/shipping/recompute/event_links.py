@@ -1,13 +1,50 @@
 """Links events to the assets that they name."""
 
+from uuid import UUID
+
 from django.db.models import Q
 
 from accounts.models import Site
 from core.grouping import group_rows
-from shipping.models import Asset, AssetEvent
+from shipping.models import Asset, AssetEvent, AssetRecord
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
-from shipping.rules.marker_holders import find_marker_holder
+from shipping.rules.marker_holders import find_marker_holder, get_release_time
+from shipping.rules.markers import normalize_marker_code
+from shipping.rules.records import derive_asset_data
+from shipping.rules.statuses import EventType
+
+
+def is_before_dispatch(event: AssetEvent, holder: Asset) -> bool:
+    """True if event's asset was dispatched after event, and before holder released the marker."""
+    return AssetEvent.objects.filter(
+        asset=event.asset_id,
+        type=EventType.DISPATCHED,
+        is_derived=True,
+        at__gte=event.at,
+        at__lt=get_release_time(holder),
+    ).exists()
+
+
+def is_before_relabelling(event: AssetEvent, candidates: list[Asset]) -> bool:
+    """True if event's asset had the marker at event's time, and has another one now."""
+    if any(asset.id == event.asset_id for asset in candidates):
+        return False
+    records = AssetRecord.objects.filter(asset=event.asset_id, at__lte=event.at)
+    if not records:
+        return True
+    return normalize_marker_code(derive_asset_data(records)["marker_code"]) == event.lookup_key
+
+
+def find_marker_asset_id(event: AssetEvent, candidates: list[Asset]) -> UUID | None:
+    """candidates have event's marker now. An asset keeps the events of its own earlier use."""
+    holder = find_marker_holder(candidates, event.marker_code, event.at)
+    if holder is None or holder.id == event.asset_id:
+        return event.asset_id
+    if event.asset_id is None:
+        return holder.id
+    keeps_asset = is_before_dispatch(event, holder) or is_before_relabelling(event, candidates)
+    return event.asset_id if keeps_asset else holder.id
 
 
 def set_event_assets(site: Site, events: list[AssetEvent]) -> None:
@@ -23,13 +60,8 @@ def set_event_assets(site: Site, events: list[AssetEvent]) -> None:
     for event in events:
         if event.wms_id:
             event.asset_id = asset_ids_by_wms_id.get(event.wms_id)
-            continue
-        candidates = assets_by_marker[event.lookup_key]
-        # A relabelled asset is no longer a candidate, and keeps the events of its old marker.
-        is_relabelled = event.asset_id and all(asset.id != event.asset_id for asset in candidates)
-        holder = find_marker_holder(candidates, event.marker_code, event.at)
-        if holder and not is_relabelled:
-            event.asset_id = holder.id
+        else:
+            event.asset_id = find_marker_asset_id(event, assets_by_marker[event.lookup_key])
 
 
 def relink_events(site: Site, scope: RecomputeScope, changed_assets: list[Asset]) -> None:

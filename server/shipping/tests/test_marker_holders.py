@@ -115,3 +115,23 @@ def test_relabelled_pallet_keeps_the_events_of_its_old_marker(feed):
     feed.post_asset("P2", markerCode="M1")
 
     assert (feed.get_asset("P1").status, feed.get_asset("P2").status) == ("staged", "received")
+
+
+def test_event_stamped_after_a_late_relabelling_moves_to_the_new_holder(feed):
+    feed.post_shipment("A", 0, [build_pallet("P1", "M1")])
+    feed.post_event(None, "loaded", 30, markerCode="M1")
+    feed.post_shipment("A", 10, [build_pallet("P1", "M2")])
+
+    feed.post_shipment("B", 20, [build_pallet("P2", "M1")])
+
+    assert (feed.get_counts("A"), feed.get_counts("B")) == ((0, 1), (1, 1))
+
+
+def test_returned_pallet_keeps_the_load_of_its_dispatched_shipment(feed):
+    feed.post_shipment("A", 20, [build_pallet("P1")], status="dispatched")
+    feed.post_event(None, "loaded", 10, markerCode=SSCC)
+    feed.post_shipment("B", 40, [build_pallet("P2")], status="dispatched")
+
+    feed.post_shipment("C", 60, ["P1"])
+
+    assert feed.get_counts("A") == (1, 1)
