@@ -14,7 +14,8 @@ from shipping.rules.times import MAX_TIME, MIN_TIME
 
 
 def set_counts(site: Site, shipment: Shipment, entries: list[ManifestEntry]) -> None:
-    shipment.expected_asset_count = max(len(entries), shipment.reported_asset_count)
+    manifest_size = sum(entry.ended_at is None for entry in entries)
+    shipment.expected_asset_count = max(manifest_size, shipment.reported_asset_count)
     shipment.loaded_asset_count = sum(entry.load_event_id is not None for entry in entries)
     load_steps = derive_load_steps(entries, shipment.expected_asset_count)
     set_status_history(shipment, [*shipment.status_times.items(), *load_steps], site.zone_info)
@@ -63,9 +64,9 @@ def recompute_summaries(site: Site, scope: RecomputeScope) -> list[UUID]:
     truck_ids = Shipment.objects.filter(id__in=scope.summary_times).values("truck_id")
     shipments = list(Shipment.objects.filter(truck_id__in=truck_ids))
     snapshot = RowSnapshot(Shipment, shipments)
-    entries = ManifestEntry.objects.filter(shipment__in=shipments, ended_at=None)
+    entries = ManifestEntry.objects.filter(shipment__in=shipments)
     entries_by_shipment = group_rows(
-        entries.only("shipment_id", "load_event_id", "load_periods"), "shipment_id"
+        entries.only("shipment_id", "ended_at", "load_event_id", "load_periods"), "shipment_id"
     )
     assignments = DockAssignment.objects.filter(truck_id__in={row.truck_id for row in shipments})
     assignments_by_truck = group_rows(assignments, "truck_id")

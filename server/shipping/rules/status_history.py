@@ -1,11 +1,12 @@
 from collections.abc import Iterable
 from datetime import datetime
+from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 from shipping.models import ManifestEntry, Shipment, ShipmentRecord
 from shipping.rules.records import get_record_order
 from shipping.rules.statuses import ShipmentStatus
-from shipping.rules.times import MAX_TIME, format_time
+from shipping.rules.times import MAX_TIME, MIN_TIME, format_time
 
 StatusStep = tuple[str, datetime]
 
@@ -61,7 +62,11 @@ def get_reported_steps(records: list[ShipmentRecord]) -> list[StatusStep]:
 
 
 def derive_load_steps(entries: list[ManifestEntry], expected_count: int) -> list[StatusStep]:
-    """Returns "loading" at the first counted load, and "loaded" whenever the truck was full."""
+    """Returns "loading" at the first counted load, and "loaded" whenever the truck was full.
+
+    entries includes the ended ones: expected_count applies only from the last removal of a pallet.
+    """
+    last_removal_at = max((entry.ended_at for entry in entries if entry.ended_at), default=MIN_TIME)
     count_changes = []
     for entry in entries:
         for start, end in entry.load_periods:
@@ -72,8 +77,8 @@ def derive_load_steps(entries: list[ManifestEntry], expected_count: int) -> list
 
     steps: list[StatusStep] = [(ShipmentStatus.LOADING, at) for at, _ in count_changes[:1]]
     loaded_count = 0
-    for at, change in count_changes:
+    for (at, change), (next_change_at, _) in pairwise([*count_changes, (MAX_TIME, 0)]):
         loaded_count += change
-        if loaded_count == expected_count:
-            steps.append((ShipmentStatus.LOADED, at))
+        if loaded_count == expected_count and next_change_at > last_removal_at:
+            steps.append((ShipmentStatus.LOADED, max(at, last_removal_at)))
     return steps

@@ -88,3 +88,20 @@ def test_late_dispatch_stamped_before_the_cancellation_stands(feed):
     feed.post_shipment("A", 20, status="cancelled")
 
     assert feed.post_shipment("A", 10, status="dispatched").status == "dispatched"
+
+
+def test_shipment_is_loaded_at_the_removal_of_its_last_missing_pallet(feed):
+    feed.post_shipment("A", 0, ["P1", "P2"])
+    feed.post_loads(["P1"], 10)
+
+    shipment = feed.post_shipment("A", 30, ["P1"])
+
+    assert shipment.status_times["loaded"] == get_time(30)
+
+
+def test_smaller_manifest_is_not_compared_with_an_earlier_loaded_count(feed):
+    feed.post_shipment("A", 0, ["P1", "P2", "P3"])
+    feed.post_loads(["P1", "P2"], 10)
+    feed.post_event("P2", "unloaded", 20)
+
+    assert feed.post_shipment("A", 30, ["P1", "P2"]).status == "loading"
