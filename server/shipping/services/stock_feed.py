@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
@@ -18,6 +20,15 @@ def is_repeated_item(item: FeedItem, records: list[AssetRecord]) -> bool:
     return {**current_content, **item} == current_content
 
 
+def get_default_time(records: list[AssetRecord]) -> datetime:
+    """Returns the time of an item without `at`, given its asset's earlier records."""
+    if not records:
+        # The first record yields to a manifest of any time.
+        return MIN_TIME
+    # A WMS clock may run ahead of the server's.
+    return max(timezone.now(), max(record.at for record in records) + timedelta.resolution)
+
+
 class StockBatch(RecordBatch):
     def __init__(self, site: Site, items: list[FeedItem]) -> None:
         super().__init__(site, items)
@@ -31,8 +42,7 @@ class StockBatch(RecordBatch):
         if marker_errors := self.markers.claim_markers([item]):
             raise ValidationError(marker_errors[0])
 
-        # An asset's first record, if it has no time, yields to a manifest of any time.
-        at = item.get("at") or (timezone.now() if asset_id else MIN_TIME)
+        at = item.get("at") or get_default_time(self.records_by_asset[asset_id])
         content = {name: value for name, value in item.items() if name != "at"}
         asset_id = self.add_asset_record(content, at, hash_item(item), shipment_record_id=None)
         self.records_by_asset[asset_id].append(self.asset_records[-1])

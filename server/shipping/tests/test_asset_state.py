@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from shipping.tests.feed import format_minute
 
@@ -99,3 +102,10 @@ def test_manifest_overrides_a_first_stock_record_without_a_time(feed):
     feed.post_shipment("A", 0, [{"wmsId": "P1", "quantity": 40}])
 
     assert feed.get_asset("P1").quantity == 40
+
+
+def test_stock_update_without_a_time_applies_when_the_wms_clock_is_ahead(feed):
+    wms_time = timezone.now() + timedelta(minutes=5)
+    feed.post_shipment("A", assets=[{"wmsId": "P9", "quantity": 48}], at=wms_time.isoformat())
+
+    assert feed.post_asset("P9", quantity=12).quantity == 12
