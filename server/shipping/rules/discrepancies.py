@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid5
 
-from shipping.models import LoadDiscrepancy, ManifestEntry, Shipment
+from shipping.models import AssetEvent, LoadDiscrepancy, ManifestEntry, Shipment
 from shipping.rules.manifests import find_listing_entry
 from shipping.rules.movement import MovementState, get_state_at
 from shipping.rules.statuses import DiscrepancyType
@@ -23,13 +23,14 @@ def find_discrepancy(
     states: list[MovementState],
     entries: list[ManifestEntry],
     trucks: TruckIndex,
+    truck_ids_by_load: dict[AssetEvent, UUID | None],
 ) -> LoadDiscrepancy | None:
     """Checks one pallet against one shipment, now or at the shipment's dispatch."""
     checked_at = shipment.dispatched_at or MAX_TIME
     load = get_state_at(states, checked_at).on_site_load
     if load is None:
         return None
-    truck_id = trucks.find_load_truck(load, entries)
+    truck_id = truck_ids_by_load[load]
     entry = find_listing_entry(entries, checked_at)
     if entry and is_right_truck(truck_id, entry.shipment, checked_at, trucks):
         return None
@@ -54,10 +55,13 @@ def derive_discrepancies(
     states: list[MovementState], entries: list[ManifestEntry], trucks: TruckIndex
 ) -> list[LoadDiscrepancy]:
     """Returns one pallet's discrepancies. An unknown marker has no entries."""
+    loads = {state.on_site_load for state in states if state.on_site_load}
+    truck_ids_by_load = {load: trucks.find_load_truck(load, entries) for load in loads}
     shipments = {entry.shipment for entry in entries}
-    for state in states:
-        if state.on_site_load:
-            truck_id = trucks.find_load_truck(state.on_site_load, entries)
-            shipments.update(trucks.shipments_by_truck[truck_id])
-    discrepancies = (find_discrepancy(shipment, states, entries, trucks) for shipment in shipments)
+    for truck_id in truck_ids_by_load.values():
+        shipments.update(trucks.shipments_by_truck[truck_id])
+    discrepancies = (
+        find_discrepancy(shipment, states, entries, trucks, truck_ids_by_load)
+        for shipment in shipments
+    )
     return [discrepancy for discrepancy in discrepancies if discrepancy]
