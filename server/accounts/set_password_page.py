@@ -5,7 +5,6 @@ from typing import Any
 
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_http_methods
 
@@ -34,7 +33,6 @@ def render_invalid_link(request: HttpRequest) -> HttpResponse:
 
 # The page uses no cookie. The code is the only credential, and another origin does not know it.
 @csrf_exempt
-@never_cache
 @require_http_methods(["GET", "HEAD", "POST"])
 def handle_set_password(request: HttpRequest) -> HttpResponse:
     """Only a valid POST uses the code up, because mail scanners open links before the user does."""

@@ -73,6 +73,4 @@ def create_media_response(
     )
     response["Accept-Ranges"] = "bytes"
     response["ETag"] = etag
-    # The client may keep a copy, but the server checks the user's access before each reuse.
-    response["Cache-Control"] = "private, no-cache"
     return response

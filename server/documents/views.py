@@ -26,7 +26,6 @@ def build_download_headers(file_name: str, size_bytes: int) -> dict[str, Any]:
     return {
         "Content-Disposition": content_disposition_header(as_attachment=True, filename=file_name),
         "Content-Length": size_bytes,
-        "Cache-Control": "private, no-store",
     }
 
 

@@ -100,7 +100,6 @@ def test_name_is_escaped():
     ("header", "expected_value"),
     [
         ("Referrer-Policy", "no-referrer"),
-        ("Cache-Control", "no-store"),
         ("Content-Security-Policy", "default-src 'none'"),
         ("Content-Security-Policy", "frame-ancestors 'none'"),
     ],

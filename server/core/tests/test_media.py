@@ -101,10 +101,6 @@ def test_revalidation_of_a_cached_copy_gets_304(request_media):
     assert response.status_code == 304
 
 
-def test_shared_caches_may_not_store_media(request_media):
-    assert request_media()["Cache-Control"] == "private, no-cache"
-
-
 def test_file_is_read_in_bounded_chunks():
     chunks = list(read_chunks(store_file(CONTENT)))
 

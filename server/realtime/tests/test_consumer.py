@@ -249,6 +249,7 @@ async def test_socket_that_received_every_message_stays_open(subscribe_user, ope
 
 
 async def test_disconnect_leaves_every_group(subscribe_user, operator):
+    await get_channel_layer().flush()
     socket = await subscribe_user(operator)
 
     await socket.disconnect(timeout=TIMEOUT_SEC)
