@@ -1,9 +1,11 @@
 import { StyleSheet, Text, View } from "react-native";
 
 import { colors, spacing, textStyles, tones } from "@/designTokens";
+import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 
 /** Puts a label above a form control, and its error or hint below. */
 export default function Field({ label, error, hint, children }) {
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text style={styles.label}>{label}</Text>

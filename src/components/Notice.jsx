@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import Button from "@/components/Button";
 import Icon from "@/components/Icon";
 import { radii, spacing, textStyles, tones } from "@/designTokens";
+import { useErrorAnnouncement } from "@/hooks/useErrorAnnouncement";
 
 const ICONS_BY_TONE = {
   neutral: "information-circle",
@@ -14,6 +15,7 @@ const ICONS_BY_TONE = {
 
 export default function Notice({ tone = "danger", title, message, action }) {
   const { text: color, fill } = tones[tone];
+  useErrorAnnouncement(tone === "danger" ? (title ?? message) : undefined);
   return (
     <View style={[styles.notice, { borderColor: color, backgroundColor: fill }]}>
       <View accessible role="alert" aria-live="polite" style={styles.content}>
