@@ -4,7 +4,7 @@ import django.contrib.postgres.fields
 import django.contrib.postgres.indexes
 import django.db.models.deletion
 from django.conf import settings
-from django.contrib.postgres.operations import TrigramExtension
+from django.contrib.postgres.operations import BtreeGinExtension, TrigramExtension
 from django.db import migrations, models
 
 
@@ -17,6 +17,7 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        BtreeGinExtension(),
         TrigramExtension(),
         migrations.CreateModel(
             name="Asset",
@@ -672,9 +673,9 @@ class Migration(migrations.Migration):
             model_name="shipment",
             index=django.contrib.postgres.indexes.GinIndex(
                 fastupdate=False,
-                fields=["search_text", "plate_key", "asset_keys"],
+                fields=["site", "search_text", "plate_key", "asset_keys"],
                 name="shipment_search",
-                opclasses=["gin_trgm_ops", "gin_trgm_ops", "array_ops"],
+                opclasses=["uuid_ops", "gin_trgm_ops", "gin_trgm_ops", "array_ops"],
             ),
         ),
         migrations.AddConstraint(

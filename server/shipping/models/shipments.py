@@ -63,9 +63,10 @@ class Shipment(UuidModel):
             models.Index(fields=["site", "shipping_date"], name="shipment_date"),
             models.Index(fields=["site", "id"], condition=Q(closed_at=None), name="shipment_open"),
             models.Index(fields=["site"], condition=Q(is_at_dock=True), name="shipment_at_dock"),
+            # Without the site column, a search also scans a B-tree for all of the site's rows.
             GinIndex(
-                fields=["search_text", "plate_key", "asset_keys"],
-                opclasses=["gin_trgm_ops", "gin_trgm_ops", "array_ops"],
+                fields=["site", "search_text", "plate_key", "asset_keys"],
+                opclasses=["uuid_ops", "gin_trgm_ops", "gin_trgm_ops", "array_ops"],
                 fastupdate=False,
                 name="shipment_search",
             ),
