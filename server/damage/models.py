@@ -1,9 +1,8 @@
-from functools import cached_property
-
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
+from django.utils.functional import cached_property
 
 from accounts.models import Site, User
 from core.models import UuidModel
@@ -66,10 +65,19 @@ class DamageReport(UuidModel):
             models.Index(fields=["site", "status", "created_at", "id"], name="report_status"),
         ]
 
+    # Lists prefetch into these two properties, which saves building two querysets for each row.
+    @cached_property
+    def stored_photos(self) -> list["DamagePhoto"]:
+        return list(self.photos.all())
+
+    @cached_property
+    def status_changes(self) -> list["ReportStatusChange"]:
+        return list(self.history.all())
+
     @cached_property
     def received_photos(self) -> list["DamagePhoto"]:
         """The declared photos that have arrived, in the order of photo_ids."""
-        photos_by_id = {photo.external_id: photo for photo in self.photos.all()}
+        photos_by_id = {photo.external_id: photo for photo in self.stored_photos}
         return [photos_by_id[photo_id] for photo_id in self.photo_ids if photo_id in photos_by_id]
 
     @cached_property
@@ -85,7 +93,7 @@ class DamageReport(UuidModel):
 
     @property
     def resolved_note(self) -> str | None:
-        notes_by_status = {change.status: change.note for change in self.history.all()}
+        notes_by_status = {change.status: change.note for change in self.status_changes}
         return notes_by_status.get(ReportStatus.RESOLVED)
 
 

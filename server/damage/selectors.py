@@ -17,4 +17,7 @@ def get_reports_with_details() -> QuerySet[DamageReport]:
         shipment_number=F("shipment__number"),
         type_label=F("type__label"),
         created_by_name=F("created_by__display_name"),
-    ).prefetch_related("photos", Prefetch("history", history))
+    ).prefetch_related(
+        Prefetch("photos", to_attr="stored_photos"),
+        Prefetch("history", history, to_attr="status_changes"),
+    )

@@ -50,7 +50,7 @@ class DamageReportSerializer(RowSerializer):
     created_at = serializers.DateTimeField()
     received_at = serializers.DateTimeField()
     resolved_note = serializers.CharField(allow_null=True)
-    history = DamageReportHistorySerializer(many=True)
+    history = DamageReportHistorySerializer(source="status_changes", many=True)
 
 
 class DamageReportQuerySerializer(SiteQuerySerializer):
