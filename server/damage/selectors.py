@@ -12,7 +12,8 @@ def filter_visible_reports(reports: QuerySet[DamageReport], user: User) -> Query
 def get_reports_with_details() -> QuerySet[DamageReport]:
     """Returns reports with what DamageReportSerializer reads from their related rows."""
     history = ReportStatusChange.objects.annotate(user_name=F("user__display_name"))
-    return DamageReport.objects.annotate(
+    # django-stubs does not know that to_attr may name a cached_property.
+    return DamageReport.objects.annotate(  # type: ignore[no-redef]
         wms_id=F("asset__wms_id"),
         shipment_number=F("shipment__number"),
         type_label=F("type__label"),
