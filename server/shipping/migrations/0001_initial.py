@@ -564,7 +564,7 @@ class Migration(migrations.Migration):
                 ),
                 ("at", models.DateTimeField()),
                 ("content", models.JSONField()),
-                ("has_manifest", models.BooleanField()),
+                ("manifest_hash", models.CharField(max_length=64)),
                 ("content_hash", models.CharField(max_length=64)),
                 (
                     "shipment",
@@ -593,17 +593,37 @@ class Migration(migrations.Migration):
                     "asset",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.PROTECT,
-                        related_name="records",
+                        related_name="+",
+                        to="shipping.asset",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
+            name="ManifestItem",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("manifest_hash", models.CharField(max_length=64)),
+                ("content", models.JSONField()),
+                (
+                    "asset",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
                         to="shipping.asset",
                     ),
                 ),
                 (
-                    "shipment_record",
+                    "shipment",
                     models.ForeignKey(
-                        null=True,
                         on_delete=django.db.models.deletion.PROTECT,
-                        related_name="asset_records",
-                        to="shipping.shipmentrecord",
+                        related_name="+",
+                        to="shipping.shipment",
                     ),
                 ),
             ],

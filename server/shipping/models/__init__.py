@@ -1,4 +1,4 @@
-from shipping.models.assets import Asset, AssetRecord
+from shipping.models.assets import Asset, AssetRecord, ManifestItem
 from shipping.models.docks import DockAssignment, DockCommand
 from shipping.models.events import AssetEvent
 from shipping.models.evidence import EvidenceKind, LoadEvidence
@@ -18,6 +18,7 @@ __all__ = [
     "LoadDiscrepancy",
     "LoadEvidence",
     "ManifestEntry",
+    "ManifestItem",
     "Shipment",
     "ShipmentRecord",
 ]

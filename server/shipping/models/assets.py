@@ -3,7 +3,7 @@ from django.db import models
 
 from accounts.models import Site
 from core.models import UuidModel
-from shipping.models.shipments import Shipment, ShipmentRecord
+from shipping.models.shipments import Shipment
 from shipping.rules.statuses import DAMAGED_STATUS, MovementStatus
 
 
@@ -48,13 +48,23 @@ class Asset(UuidModel):
 
 
 class AssetRecord(models.Model):
-    """What one WMS message said about an asset, alone or in a shipment record's manifest."""
+    """What one message of the stock feed said about an asset."""
 
-    asset = models.ForeignKey(Asset, on_delete=models.PROTECT, related_name="records")
-    shipment_record = models.ForeignKey(
-        ShipmentRecord, on_delete=models.PROTECT, null=True, related_name="asset_records"
-    )
+    asset = models.ForeignKey(Asset, on_delete=models.PROTECT, related_name="+")
     at = models.DateTimeField()
     # Only the fields that the message supplied.
     content = models.JSONField()
     content_hash = models.CharField(max_length=64)
+
+
+class ManifestItem(models.Model):
+    """What a manifest said about an asset, at the time of each ShipmentRecord with its hash.
+
+    A recurring export repeats a manifest hundreds of times, so its items are stored once.
+    """
+
+    shipment = models.ForeignKey(Shipment, on_delete=models.PROTECT, related_name="+")
+    manifest_hash = models.CharField(max_length=64)
+    asset = models.ForeignKey(Asset, on_delete=models.PROTECT, related_name="+")
+    # Only the fields that the manifest supplied.
+    content = models.JSONField()

@@ -86,7 +86,7 @@ class Shipment(UuidModel):
 
 
 class ShipmentRecord(UuidModel):
-    """What one WMS message said about a shipment. Its manifest is in asset_records."""
+    """What one WMS message said about a shipment."""
 
     shipment = models.ForeignKey(
         Shipment, on_delete=models.PROTECT, related_name="records", db_index=False
@@ -94,7 +94,8 @@ class ShipmentRecord(UuidModel):
     at = models.DateTimeField()
     # Only the fields that the message supplied.
     content = models.JSONField()
-    has_manifest = models.BooleanField()
+    # Names the manifest's ManifestItems. Empty where the message had no manifest.
+    manifest_hash = models.CharField(max_length=64)
     # Covers the whole message. It detects repeats and breaks ties on `at`.
     content_hash = models.CharField(max_length=64)
 

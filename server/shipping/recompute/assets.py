@@ -8,47 +8,15 @@ from django.db.models.functions import Upper
 from django.utils import timezone
 
 from accounts.models import Site
-from core.grouping import group_rows
-from shipping.models import Asset, AssetRecord, ManifestEntry, Shipment, ShipmentRecord
+from shipping.models import Asset, AssetRecord, ManifestEntry, Shipment
+from shipping.recompute.asset_history import AssetHistory
 from shipping.recompute.event_links import relink_events
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
 from shipping.rules.identifiers import build_search_text
-from shipping.rules.manifests import derive_manifest_entries
 from shipping.rules.markers import normalize_marker_code
 from shipping.rules.records import derive_asset_data
 from shipping.rules.times import MIN_TIME
-
-
-def get_shipment_record_ids(records: list[AssetRecord]) -> set[UUID]:
-    return {record.shipment_record_id for record in records if record.shipment_record_id}
-
-
-class ManifestIndex:
-    """Every manifest of the shipments that asset_records belong to."""
-
-    def __init__(self, asset_records: list[AssetRecord]) -> None:
-        record_ids = get_shipment_record_ids(asset_records)
-        shipment_ids = ShipmentRecord.objects.filter(id__in=record_ids).values("shipment_id")
-        manifests = ShipmentRecord.objects.filter(shipment__in=shipment_ids, has_manifest=True)
-        self.manifests = manifests.defer("content").prefetch_related("shipment").in_bulk()
-        self.manifests_by_shipment = group_rows(self.manifests.values(), "shipment_id")
-
-    def derive_entries(self, asset: Asset, records: list[AssetRecord]) -> list[ManifestEntry]:
-        listing_ids = get_shipment_record_ids(records)
-        shipment_ids = {self.manifests[record_id].shipment_id for record_id in listing_ids}
-        manifests = [
-            manifest
-            for shipment_id in shipment_ids
-            for manifest in self.manifests_by_shipment[shipment_id]
-        ]
-        entries = derive_manifest_entries(asset, manifests, listing_ids)
-        for entry in entries:
-            if entry.ended_at is None and (dispatched_at := entry.shipment.dispatched_at):
-                entry.dispatched_data = derive_asset_data(
-                    record for record in records if record.at <= dispatched_at
-                )
-        return entries
 
 
 def apply_records(asset: Asset, records: list[AssetRecord], entries: list[ManifestEntry]) -> None:
@@ -86,17 +54,17 @@ def save_entries(scope: RecomputeScope, entries: dict[UUID, ManifestEntry]) -> N
 def recompute_assets(site: Site, scope: RecomputeScope) -> None:
     assets = Asset.objects.in_bulk(scope.record_asset_ids)
     snapshot = RowSnapshot(Asset, assets.values())
-    all_records = list(AssetRecord.objects.filter(asset__in=scope.record_asset_ids))
-    manifest_index = ManifestIndex(all_records)
+    history = AssetHistory(scope.record_asset_ids)
 
     all_entries = {}
-    for asset_id, records in group_rows(all_records, "asset_id").items():
+    for asset_id in scope.record_asset_ids:
+        records = history.get_records(asset_id)
         last_record_at = max(record.at for record in records)
         if asset_id not in assets:
             created_at = timezone.now() if last_record_at == MIN_TIME else last_record_at
             assets[asset_id] = Asset(id=asset_id, site_id=site.id, updated_at=created_at)
         asset = assets[asset_id]
-        entries = manifest_index.derive_entries(asset, records)
+        entries = history.derive_entries(asset)
         apply_records(asset, records, entries)
         if snapshot.has_changed(asset):
             asset.updated_at = max(asset.updated_at, last_record_at)

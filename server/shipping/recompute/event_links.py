@@ -6,7 +6,8 @@ from django.db.models import Q
 
 from accounts.models import Site
 from core.grouping import group_rows
-from shipping.models import Asset, AssetEvent, AssetRecord
+from shipping.models import Asset, AssetEvent
+from shipping.recompute.asset_history import AssetHistory
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
 from shipping.rules.marker_holders import find_marker_holder, get_release_time
@@ -28,9 +29,9 @@ def is_before_dispatch(event: AssetEvent, holder: Asset) -> bool:
 
 def is_before_relabelling(event: AssetEvent, candidates: list[Asset]) -> bool:
     """True if event's asset had the marker at event's time, and has another one now."""
-    if any(asset.id == event.asset_id for asset in candidates):
+    if event.asset_id is None or any(asset.id == event.asset_id for asset in candidates):
         return False
-    records = AssetRecord.objects.filter(asset=event.asset_id, at__lte=event.at)
+    records = AssetHistory([event.asset_id]).get_records(event.asset_id, event.at)
     if not records:
         return True
     return normalize_marker_code(derive_asset_data(records)["marker_code"]) == event.lookup_key

@@ -2,7 +2,7 @@
 
 from accounts.models import Site
 from core.grouping import group_rows
-from shipping.models import AssetRecord, DockAssignment, DockCommand, Shipment, ShipmentRecord
+from shipping.models import DockAssignment, DockCommand, ManifestItem, Shipment, ShipmentRecord
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
 from shipping.rules.dock_requests import derive_dock_assignments
@@ -59,6 +59,6 @@ def recompute_shipments(site: Site, scope: RecomputeScope) -> list[DockAssignmen
         scope.add_summary(shipment_id)
     snapshot.replace_rows(shipments.values())
 
-    listings = AssetRecord.objects.filter(shipment_record__in=all_records)
-    scope.record_asset_ids.update(listings.values_list("asset_id", flat=True).distinct())
+    items = ManifestItem.objects.filter(shipment__in=shipment_ids)
+    scope.record_asset_ids.update(items.values_list("asset_id", flat=True).distinct())
     return assignments

@@ -2,7 +2,9 @@
 
 from collections.abc import Iterable
 from datetime import datetime
-from uuid import UUID, uuid5
+from itertools import groupby
+from operator import attrgetter
+from uuid import uuid5
 
 from shipping.models import Asset, ManifestEntry, ShipmentRecord
 from shipping.rules.times import MAX_TIME
@@ -20,20 +22,26 @@ def get_entry_order(entry: ManifestEntry) -> tuple[datetime, datetime, str]:
     return entry.started_at, ended_at, entry.shipment.wms_shipment_id
 
 
+def list_manifest_changes(manifest_records: Iterable[ShipmentRecord]) -> list[ShipmentRecord]:
+    """Sorts manifest_records, and omits each that only repeats its predecessor's manifest."""
+    records = sorted(manifest_records, key=get_manifest_order)
+    return [next(group) for _, group in groupby(records, attrgetter("manifest_hash"))]
+
+
 def derive_manifest_entries(
-    asset: Asset, manifest_records: Iterable[ShipmentRecord], listing_record_ids: set[UUID]
+    asset: Asset, manifest_changes: list[ShipmentRecord], listing_hashes: set[str]
 ) -> list[ManifestEntry]:
     """Returns the asset's entries in time order.
 
-    manifest_records holds every manifest of each shipment that ever listed the asset, and
-    listing_record_ids names those that include it.
+    manifest_changes covers each shipment that ever listed the asset, and listing_hashes names the
+    manifests that include it.
     """
     entries: list[ManifestEntry] = []
-    for record in sorted(manifest_records, key=get_manifest_order):
+    for record in manifest_changes:
         if record.at > (record.shipment.closed_at or MAX_TIME):
             continue
         current = entries[-1] if entries and entries[-1].ended_at is None else None
-        is_listed = record.id in listing_record_ids
+        is_listed = record.manifest_hash in listing_hashes
 
         if current and current.shipment_id == record.shipment_id:
             if not is_listed:

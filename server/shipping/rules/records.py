@@ -40,7 +40,7 @@ def derive_reported_asset_count(
     """Returns the WMS's own expected count. A manifest sent without one resets it to 0."""
     asset_count = 0
     for record in sorted(records, key=get_record_order):
-        sets_count = record.has_manifest or "expected_asset_count" in record.content
+        sets_count = record.manifest_hash or "expected_asset_count" in record.content
         if sets_count and record.at <= (closed_at or MAX_TIME):
             asset_count = record.content.get("expected_asset_count") or 0
     return asset_count

@@ -3,7 +3,6 @@
 import hashlib
 from abc import ABC, abstractmethod
 from collections.abc import Callable
-from datetime import datetime
 from uuid import UUID, uuid4
 
 import orjson
@@ -11,10 +10,9 @@ from rest_framework.exceptions import ValidationError
 
 from accounts.locks import lock_site
 from accounts.models import Site
-from shipping.models import Asset, AssetRecord
+from shipping.models import Asset
 from shipping.recompute.pipeline import recompute_state
 from shipping.recompute.scope import RecomputeScope
-from shipping.recompute.snapshots import BULK_BATCH_SIZE
 from shipping.services.feed_results import FeedItem, IngestResult, reject_item
 from shipping.services.marker_claims import MarkerRegistry
 
@@ -33,31 +31,20 @@ class RecordBatch(ABC):
         assets = Asset.objects.filter(site=site, wms_id__in=wms_ids).only("wms_id", "marker_code")
         self.asset_ids = {asset.wms_id: asset.id for asset in assets}
         self.markers = MarkerRegistry(site, asset_items, assets)
-        self.asset_records: list[AssetRecord] = []
 
     @abstractmethod
     def add_item(self, item: FeedItem) -> IngestResult:
         """Raises ValidationError, having added nothing, if item cannot be applied."""
 
-    def add_asset_record(
-        self, content: FeedItem, at: datetime, content_hash: str, shipment_record_id: UUID | None
-    ) -> UUID:
-        asset_id = self.asset_ids.setdefault(content["wms_id"], uuid4())
-        self.asset_records.append(
-            AssetRecord(
-                asset_id=asset_id,
-                shipment_record_id=shipment_record_id,
-                at=at,
-                content=content,
-                content_hash=content_hash,
-            )
-        )
+    @abstractmethod
+    def save_records(self) -> None:
+        """Stores the records of the added items."""
+
+    def register_asset(self, wms_id: str) -> UUID:
+        """Adds the asset to the scope. Returns its id, which for a new asset is generated."""
+        asset_id = self.asset_ids.setdefault(wms_id, uuid4())
         self.scope.record_asset_ids.add(asset_id)
         return asset_id
-
-    def save_records(self) -> None:
-        AssetRecord.objects.bulk_create(self.asset_records, batch_size=BULK_BATCH_SIZE)
-        recompute_state(self.site, self.scope)
 
 
 def ingest_records(
@@ -79,5 +66,6 @@ def ingest_records(
             if len(rejected_items) == len(remaining_items):
                 break
             batch.save_records()
+            recompute_state(site, batch.scope)
             remaining_items = rejected_items
     return [results[index] for index in range(len(items))]

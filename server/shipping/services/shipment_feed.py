@@ -3,7 +3,7 @@ from uuid import UUID, uuid4, uuid5
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import Site
-from shipping.models import Shipment, ShipmentRecord
+from shipping.models import ManifestItem, Shipment, ShipmentRecord
 from shipping.recompute.evidence import attach_shipment_evidence
 from shipping.recompute.snapshots import BULK_BATCH_SIZE
 from shipping.rules.statuses import IngestStatus
@@ -30,7 +30,25 @@ class ShipmentBatch(RecordBatch):
         self.shipment_ids: dict[str, UUID] = dict(shipments.values_list("wms_shipment_id", "id"))
         records = ShipmentRecord.objects.filter(shipment__in=self.shipment_ids.values())
         self.content_hashes = set(records.values_list("content_hash", flat=True))
+        self.manifest_hashes = set(records.values_list("manifest_hash", flat=True).distinct())
         self.shipment_records: list[ShipmentRecord] = []
+        self.manifest_items: list[ManifestItem] = []
+
+    def add_manifest(self, wms_shipment_id: str, manifest: dict[str, FeedItem]) -> str:
+        """Adds the manifest's items, unless the shipment has had it before. Returns its hash."""
+        manifest_hash = hash_item({wms_shipment_id: manifest})
+        if manifest_hash not in self.manifest_hashes:
+            self.manifest_hashes.add(manifest_hash)
+            self.manifest_items += [
+                ManifestItem(
+                    shipment_id=self.shipment_ids[wms_shipment_id],
+                    manifest_hash=manifest_hash,
+                    asset_id=self.register_asset(wms_id),
+                    content=content,
+                )
+                for wms_id, content in manifest.items()
+            ]
+        return manifest_hash
 
     def add_item(self, item: FeedItem) -> IngestResult:
         wms_shipment_id = item["wms_shipment_id"]
@@ -54,11 +72,9 @@ class ShipmentBatch(RecordBatch):
             shipment_id=shipment_id,
             at=item["at"],
             content={name: value for name, value in item.items() if name not in ("at", "assets")},
-            has_manifest=manifest is not None,
+            manifest_hash="" if manifest is None else self.add_manifest(wms_shipment_id, manifest),
             content_hash=content_hash,
         )
-        for content in (manifest or {}).values():
-            self.add_asset_record(content, record.at, content_hash, record.id)
         self.shipment_records.append(record)
         self.content_hashes.add(content_hash)
         self.scope.record_shipment_ids.add(shipment_id)
@@ -66,8 +82,8 @@ class ShipmentBatch(RecordBatch):
 
     def save_records(self) -> None:
         ShipmentRecord.objects.bulk_create(self.shipment_records, batch_size=BULK_BATCH_SIZE)
+        ManifestItem.objects.bulk_create(self.manifest_items, batch_size=BULK_BATCH_SIZE)
         attach_shipment_evidence(self.site, self.shipment_ids)
-        super().save_records()
 
 
 def ingest_shipments(site: Site, items: list[FeedItem]) -> list[IngestResult]:

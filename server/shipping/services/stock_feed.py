@@ -4,8 +4,9 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import Site
-from core.grouping import group_rows
 from shipping.models import AssetRecord
+from shipping.recompute.asset_history import AssetHistory
+from shipping.recompute.snapshots import BULK_BATCH_SIZE
 from shipping.rules.records import merge_records
 from shipping.rules.statuses import IngestStatus
 from shipping.rules.times import MIN_TIME
@@ -32,21 +33,32 @@ def get_default_time(records: list[AssetRecord]) -> datetime:
 class StockBatch(RecordBatch):
     def __init__(self, site: Site, items: list[FeedItem]) -> None:
         super().__init__(site, items)
-        records = AssetRecord.objects.filter(asset__in=self.asset_ids.values())
-        self.records_by_asset = group_rows(records, "asset_id")
+        history = AssetHistory(self.asset_ids.values())
+        self.records_by_wms_id = {
+            wms_id: history.get_records(asset_id) for wms_id, asset_id in self.asset_ids.items()
+        }
+        self.new_records: list[AssetRecord] = []
 
     def add_item(self, item: FeedItem) -> IngestResult:
-        asset_id = self.asset_ids.get(item["wms_id"])
-        if asset_id and is_repeated_item(item, self.records_by_asset[asset_id]):
-            return IngestResult(IngestStatus.DUPLICATE, asset_id)
+        wms_id = item["wms_id"]
+        records = self.records_by_wms_id.setdefault(wms_id, [])
+        if is_repeated_item(item, records):
+            return IngestResult(IngestStatus.DUPLICATE, self.asset_ids[wms_id])
         if marker_errors := self.markers.claim_markers([item]):
             raise ValidationError(marker_errors[0])
 
-        at = item.get("at") or get_default_time(self.records_by_asset[asset_id])
-        content = {name: value for name, value in item.items() if name != "at"}
-        asset_id = self.add_asset_record(content, at, hash_item(item), shipment_record_id=None)
-        self.records_by_asset[asset_id].append(self.asset_records[-1])
-        return IngestResult(IngestStatus.ACCEPTED, asset_id)
+        record = AssetRecord(
+            asset_id=self.register_asset(wms_id),
+            at=item.get("at") or get_default_time(records),
+            content={name: value for name, value in item.items() if name != "at"},
+            content_hash=hash_item(item),
+        )
+        records.append(record)
+        self.new_records.append(record)
+        return IngestResult(IngestStatus.ACCEPTED, record.asset_id)
+
+    def save_records(self) -> None:
+        AssetRecord.objects.bulk_create(self.new_records, batch_size=BULK_BATCH_SIZE)
 
 
 def ingest_stock(site: Site, items: list[FeedItem]) -> list[IngestResult]:

@@ -1,4 +1,6 @@
+from shipping.models import ManifestItem
 from shipping.selectors.manifests import get_manifest
+from shipping.tests.feed import format_minute
 
 PALLETS = ["P1", "P2", "P3"]
 
@@ -141,3 +143,37 @@ def test_cancellation_that_repeats_its_manifest_takes_no_pallet_from_an_open_shi
     feed.post_shipment("A", 20, ["P1"], status="cancelled")
 
     assert feed.get_counts("B") == (0, 2)
+
+
+def test_repeated_manifest_is_stored_once(feed):
+    for minute in range(3):
+        feed.post_shipment("A", minute, PALLETS)
+
+    assert ManifestItem.objects.count() == len(PALLETS)
+
+
+def test_repeated_manifest_takes_its_pallet_back_from_a_late_listing(feed):
+    feed.post_shipment("A", 0, ["P1"])
+    feed.post_shipment("A", 20, ["P1"])
+    feed.post_shipment("B", 10, ["P1"])
+
+    assert (feed.get_counts("A"), feed.get_counts("B")) == ((0, 1), (0, 0))
+
+
+def test_repeated_manifest_overrides_an_earlier_stock_record(feed):
+    manifest = [{"wmsId": "P1", "quantity": 48}]
+    feed.post_shipment("A", 0, manifest)
+    feed.post_asset("P1", quantity=40, at=format_minute(10))
+    feed.post_shipment("A", 20, manifest)
+
+    assert feed.get_asset("P1").quantity == 48
+
+
+def test_manifest_repeated_after_dispatch_does_not_change_the_dispatched_data(feed):
+    manifest = [{"wmsId": "P1", "quantity": 48}]
+    feed.post_shipment("A", 0, manifest)
+    feed.post_asset("P1", quantity=40, at=format_minute(10))
+    feed.post_shipment("A", 20, status="dispatched")
+    feed.post_shipment("A", 30, manifest)
+
+    assert get_listed_assets(feed, "A")["P1"].quantity == 40
