@@ -1,5 +1,6 @@
 """Links events to the assets that they name."""
 
+from copy import copy
 from uuid import UUID
 
 from django.db.models import Q
@@ -68,12 +69,11 @@ def set_event_assets(site: Site, events: list[AssetEvent]) -> None:
 def relink_events(site: Site, scope: RecomputeScope, changed_assets: list[Asset]) -> None:
     """Links the pending events of changed_assets, and those of a marker that changed holder."""
     keys = {key for asset in changed_assets for key in (asset.wms_id, asset.normalized_marker_code)}
-    events = list(
-        AssetEvent.objects.filter(Q(asset=None) | Q(wms_id=""), site=site, lookup_key__in=keys)
-    )
-    snapshot = RowSnapshot(AssetEvent, events)
-    for event in events:
-        scope.add_event(event)
+    stored_events = AssetEvent.objects.filter(
+        Q(asset=None) | Q(wms_id=""), site=site, lookup_key__in=keys
+    ).in_bulk()
+    events = [copy(event) for event in stored_events.values()]
     set_event_assets(site, events)
-    for event in snapshot.replace_rows(events):
+    for event in RowSnapshot(AssetEvent, stored_events.values()).replace_rows(events):
+        scope.add_event(stored_events[event.id])
         scope.add_event(event)
