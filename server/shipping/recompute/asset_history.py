@@ -7,7 +7,7 @@ from uuid import UUID
 from core.grouping import group_rows
 from shipping.models import Asset, AssetRecord, ManifestEntry, ManifestItem, ShipmentRecord
 from shipping.rules.manifests import derive_manifest_entries, list_manifest_changes
-from shipping.rules.records import derive_asset_data, get_record_order
+from shipping.rules.records import ListingRecord, Record, derive_asset_data, get_record_order
 from shipping.rules.times import MAX_TIME
 
 
@@ -31,16 +31,15 @@ class AssetHistory:
         self.manifests_by_shipment = group_rows(manifests, "shipment_id")
         self.changes_by_shipment_ids: dict[frozenset[UUID], list[ShipmentRecord]] = {}
 
-    def get_records(self, asset_id: UUID, until: datetime = MAX_TIME) -> list[AssetRecord]:
-        """Returns the stock records, and an unsaved one for each manifest as it was last sent."""
-        records = [record for record in self.stock_records_by_asset[asset_id] if record.at <= until]
+    def get_records(self, asset_id: UUID, until: datetime = MAX_TIME) -> list[Record]:
+        """Returns the stock records, and each listing as it was last sent, up to `until`."""
+        stock_records = self.stock_records_by_asset[asset_id]
+        records: list[Record] = [record for record in stock_records if record.at <= until]
         for item in self.items_by_asset[asset_id]:
             manifests = self.manifests_by_hash[item.manifest_hash]
             if sent_count := bisect_right(manifests, until, key=attrgetter("at")):
                 last = manifests[sent_count - 1]
-                records.append(
-                    AssetRecord(at=last.at, content=item.content, content_hash=last.content_hash)
-                )
+                records.append(ListingRecord(last.at, last.content_hash, item.content))
         return records
 
     def get_manifest_changes(self, shipment_ids: frozenset[UUID]) -> list[ShipmentRecord]:

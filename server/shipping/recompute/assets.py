@@ -8,18 +8,18 @@ from django.db.models.functions import Upper
 from django.utils import timezone
 
 from accounts.models import Site
-from shipping.models import Asset, AssetRecord, ManifestEntry, Shipment
+from shipping.models import Asset, ManifestEntry, Shipment
 from shipping.recompute.asset_history import AssetHistory
 from shipping.recompute.event_links import relink_events
 from shipping.recompute.scope import RecomputeScope
 from shipping.recompute.snapshots import RowSnapshot
 from shipping.rules.identifiers import build_search_text
 from shipping.rules.markers import normalize_marker_code
-from shipping.rules.records import derive_asset_data
+from shipping.rules.records import Record, derive_asset_data
 from shipping.rules.times import MIN_TIME
 
 
-def apply_records(asset: Asset, records: list[AssetRecord], entries: list[ManifestEntry]) -> None:
+def apply_records(asset: Asset, records: list[Record], entries: list[ManifestEntry]) -> None:
     for name, value in derive_asset_data(records).items():
         setattr(asset, name, value)
     asset.normalized_marker_code = normalize_marker_code(asset.marker_code)

@@ -1,5 +1,6 @@
 """An asset is on one open shipment at a time, and a closed shipment's manifest is final."""
 
+from bisect import bisect_right
 from collections.abc import Iterable
 from datetime import datetime
 from itertools import groupby
@@ -75,9 +76,9 @@ def get_remaining_entries(entries: list[ManifestEntry], at: datetime) -> list[Ma
 
 def find_listing_entry(entries: list[ManifestEntry], at: datetime) -> ManifestEntry | None:
     """Returns the entry in force at `at`. That of a cancelled shipment lasts until the next."""
-    started_entries = [entry for entry in entries if entry.started_at <= at]
-    if not started_entries:
+    started_count = bisect_right(entries, at, key=attrgetter("started_at"))
+    if not started_count:
         return None
-    entry = started_entries[-1]
+    entry = entries[started_count - 1]
     has_ended = entry.ended_at is not None and entry.ended_at <= at
     return None if has_ended or (entry.shipment.dispatched_at or MAX_TIME) < at else entry

@@ -1,13 +1,16 @@
 """Replays a pallet's events in the order of their own times."""
 
+from bisect import bisect_right
+from collections import deque
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from operator import attrgetter
 
 from shipping.models import AssetEvent
 from shipping.rules.identifiers import normalize_dock
 from shipping.rules.statuses import EventSource, EventType, MovementStatus
-from shipping.rules.times import MIN_TIME
+from shipping.rules.times import MAX_TIME, MIN_TIME
 
 # A WMS load stamped this soon after a camera's unload is the earlier load on another clock.
 MAX_CLOCK_SKEW = timedelta(seconds=90)
@@ -76,24 +79,41 @@ def apply_event(state: MovementState, event: AssetEvent, status: str) -> Movemen
     return next_state
 
 
-def replay_events(events: Iterable[AssetEvent]) -> list[MovementState]:
-    """Returns the initial state and the state after each event that changes it."""
-    ordered_events = sorted(events, key=get_event_order)
-    camera_unloaded_times = [
-        event.at
-        for event in ordered_events
-        if event.type == EventType.UNLOADED and event.source == EventSource.VISION
-    ]
-    states = [MovementState(MIN_TIME, MovementStatus.RECEIVED, location="")]
-    for event in ordered_events:
-        if is_move_at_load_dock(event, states[-1].load):
-            continue
-        if is_skewed_wms_load(event, camera_unloaded_times):
-            continue
+class MovementReplay:
+    """Replays events up to a given time, so that a caller can add derived events in between."""
+
+    def __init__(self, events: Iterable[AssetEvent]) -> None:
+        self.remaining_events = deque(sorted(events, key=get_event_order))
+        self.camera_unloaded_times = [
+            event.at
+            for event in self.remaining_events
+            if event.type == EventType.UNLOADED and event.source == EventSource.VISION
+        ]
+        # The initial state, and the state after each event that changes it.
+        self.states = [MovementState(MIN_TIME, MovementStatus.RECEIVED, location="")]
+
+    def add_event(self, event: AssetEvent) -> None:
+        if is_move_at_load_dock(event, self.states[-1].load):
+            return
+        if is_skewed_wms_load(event, self.camera_unloaded_times):
+            return
         if status := get_event_status(event):
-            states.append(apply_event(states[-1], event, status))
-    return states
+            self.states.append(apply_event(self.states[-1], event, status))
+
+    def advance_to(self, at: datetime) -> list[MovementState]:
+        while self.remaining_events and self.remaining_events[0].at <= at:
+            self.add_event(self.remaining_events.popleft())
+        return self.states
+
+
+def replay_events(events: Iterable[AssetEvent]) -> list[MovementState]:
+    return MovementReplay(events).advance_to(MAX_TIME)
+
+
+def get_state_index(states: list[MovementState], at: datetime) -> int:
+    """Returns the index of the state in force at `at`."""
+    return bisect_right(states, at, key=attrgetter("at")) - 1
 
 
 def get_state_at(states: list[MovementState], at: datetime) -> MovementState:
-    return next(state for state in reversed(states) if state.at <= at)
+    return states[get_state_index(states, at)]

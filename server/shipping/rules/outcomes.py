@@ -6,7 +6,7 @@ from uuid import UUID, uuid5
 
 from shipping.models import Asset, AssetEvent, ManifestEntry
 from shipping.rules.manifests import find_listing_entry, get_remaining_entries
-from shipping.rules.movement import MovementState, get_event_status, get_state_at, replay_events
+from shipping.rules.movement import MovementReplay, MovementState, get_event_status, get_state_index
 from shipping.rules.statuses import EventSource, EventType, MovementStatus, ShipmentStatus
 from shipping.rules.times import MAX_TIME, format_time
 from shipping.rules.trucks import TruckIndex
@@ -15,10 +15,7 @@ IN_TRANSIT_LOCATION = "In transit"
 
 
 def set_entry_load(
-    entry: ManifestEntry,
-    entries: list[ManifestEntry],
-    states: list[MovementState],
-    trucks: TruckIndex,
+    entry: ManifestEntry, entries: list[ManifestEntry], replay: MovementReplay, trucks: TruckIndex
 ) -> None:
     """Sets entry.load_event and entry.load_periods, counting loads up to the time of dispatch."""
     shipment = entry.shipment
@@ -27,7 +24,8 @@ def set_entry_load(
     if entry.ended_at or shipment.cancelled_at:
         return
 
-    states = [state for state in states if state.at <= (shipment.dispatched_at or MAX_TIME)]
+    all_states = replay.advance_to(shipment.dispatched_at or MAX_TIME)
+    states = all_states[get_state_index(all_states, entry.started_at) :]
     for state, next_state in zip_longest(states, states[1:]):
         load = state.on_site_load
         if load is None or trucks.find_load_truck(load, entries) != shipment.truck_id:
@@ -35,7 +33,7 @@ def set_entry_load(
         if next_state is None:
             entry.load_event_id = load.id
             entry.load_periods.append([format_time(state.at), None])
-        elif next_state.at > entry.started_at:
+        else:
             entry.load_periods.append([format_time(state.at), format_time(next_state.at)])
 
 
@@ -72,25 +70,26 @@ def apply_asset_events(
 ) -> tuple[list[MovementState], list[AssetEvent]]:
     """Updates asset and its ordered entries. Returns its states and its derived events."""
     derived_events: list[AssetEvent] = []
-    states = replay_events(events)
+    replay = MovementReplay(events)
     for entry, next_entry in zip_longest(entries, entries[1:]):
-        set_entry_load(entry, entries, states, trucks)
+        set_entry_load(entry, entries, replay, trucks)
         dispatched_at = entry.shipment.dispatched_at
         if entry.dispatched_data is None or dispatched_at is None:
             entry.dispatched_outcome = None
             continue
 
-        outcome_at = dispatched_at
         if entry.load_event_id:
-            derived_events += build_dispatch_events(entry, next_entry, dispatched_at)
-            outcome_at = derived_events[-1].at
-            states = replay_events([*events, *derived_events])
-        outcome = get_state_at(states, outcome_at)
+            for event in build_dispatch_events(entry, next_entry, dispatched_at):
+                replay.advance_to(event.at)
+                replay.add_event(event)
+                derived_events.append(event)
+        outcome = replay.states[-1]
         entry.dispatched_outcome = {
             "movement_status": outcome.status,
             "location": outcome.location or entry.dispatched_data["wms_location"],
         }
 
+    states = replay.advance_to(MAX_TIME)
     asset.movement_status = states[-1].status
     asset.location = states[-1].location or asset.wms_location
     asset.updated_at = max(asset.updated_at, states[-1].at)
@@ -106,7 +105,9 @@ def find_event_shipment_id(
         return entry.shipment_id if entry else None
 
     truck_id = trucks.find_load_truck(event, entries)
-    for entry in reversed(get_remaining_entries(entries, event.at)):
+    shipment_ids = trucks.get_shipment_ids(truck_id)
+    truck_entries = [entry for entry in entries if entry.shipment_id in shipment_ids]
+    for entry in reversed(get_remaining_entries(truck_entries, event.at)):
         shipment = entry.shipment
         if truck_id in (shipment.truck_id, trucks.get_shipment_truck(shipment.id, event.at)):
             return shipment.id

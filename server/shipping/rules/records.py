@@ -2,25 +2,36 @@
 
 from collections.abc import Iterable
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 
 from shipping.models import AssetRecord, ShipmentRecord
 from shipping.rules.times import MAX_TIME
 
 
-def get_record_order(record: ShipmentRecord | AssetRecord) -> tuple[datetime, str]:
+class ListingRecord(NamedTuple):
+    """A ManifestItem's content, with the time and hash of a ShipmentRecord that sent it."""
+
+    at: datetime
+    content_hash: str
+    content: dict[str, Any]
+
+
+Record = ShipmentRecord | AssetRecord | ListingRecord
+
+
+def get_record_order(record: Record) -> tuple[datetime, str]:
     """The hash breaks ties, so that the result does not depend on the order of arrival."""
     return record.at, record.content_hash
 
 
-def merge_records(records: Iterable[ShipmentRecord | AssetRecord]) -> dict[str, Any]:
+def merge_records(records: Iterable[Record]) -> dict[str, Any]:
     content: dict[str, Any] = {}
     for record in sorted(records, key=get_record_order):
         content.update(record.content)
     return content
 
 
-def derive_asset_data(records: Iterable[AssetRecord]) -> dict[str, Any]:
+def derive_asset_data(records: Iterable[Record]) -> dict[str, Any]:
     """Returns the values of the Asset fields that the WMS supplies."""
     content = merge_records(records)
     return {

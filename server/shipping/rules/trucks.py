@@ -37,6 +37,13 @@ class TruckIndex:
         assignments = self.assignments_by_shipment[shipment_id]
         return get_assignment_at(assignments, at).truck_id if assignments else shipment_id
 
+    def get_shipment_ids(self, truck_id: UUID | None) -> set[UUID]:
+        """Returns the shipments that are on the truck, or once were."""
+        return {
+            *(shipment.id for shipment in self.shipments_by_truck[truck_id]),
+            *(assignment.shipment_id for assignment in self.assignments_by_truck[truck_id]),
+        }
+
     def find_next_dock_assignment(self, shipment_id: UUID, at: datetime) -> DockAssignment | None:
         """Returns the assignment that has the shipment's truck at a dock at `at`, or the next."""
         candidates = [

@@ -7,21 +7,21 @@ from accounts.models import Site
 from shipping.models import AssetRecord
 from shipping.recompute.asset_history import AssetHistory
 from shipping.recompute.snapshots import BULK_BATCH_SIZE
-from shipping.rules.records import merge_records
+from shipping.rules.records import Record, merge_records
 from shipping.rules.statuses import IngestStatus
 from shipping.rules.times import MIN_TIME
 from shipping.services.feed_results import FeedItem, IngestResult
 from shipping.services.record_batches import RecordBatch, hash_item, ingest_records
 
 
-def is_repeated_item(item: FeedItem, records: list[AssetRecord]) -> bool:
+def is_repeated_item(item: FeedItem, records: list[Record]) -> bool:
     if "at" in item:
         return hash_item(item) in {record.content_hash for record in records}
     current_content = merge_records(records)
     return {**current_content, **item} == current_content
 
 
-def get_default_time(records: list[AssetRecord]) -> datetime:
+def get_default_time(records: list[Record]) -> datetime:
     """Returns the time of an item without `at`, given its asset's earlier records."""
     if not records:
         # The first record yields to a manifest of any time.
