@@ -1,5 +1,7 @@
+from functools import lru_cache
 from typing import Any, cast
 
+from django.utils import timezone
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
@@ -26,10 +28,17 @@ def parse_bearer_token(authorization_header: str) -> str:
     return token.strip() if scheme.lower() == "bearer" else ""
 
 
+@lru_cache(maxsize=1024)
+def decode_access_token(encoded_token: str) -> AccessToken:
+    """Verifies the signature once for a token's requests. A cached token may have expired."""
+    return AccessToken(cast(Any, encoded_token))
+
+
 def authenticate_access_token(encoded_token: str) -> tuple[User, AccessToken]:
     """Reads the token's user, role and sites from the database, or raises AuthenticationFailed."""
     try:
-        token = AccessToken(cast(Any, encoded_token))
+        token = decode_access_token(encoded_token)
+        token.check_exp(current_time=timezone.now())
     except TokenError as error:
         raise AuthenticationFailed("The access token is invalid or has expired.") from error
 

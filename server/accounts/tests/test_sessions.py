@@ -1,3 +1,4 @@
+import time
 from datetime import timedelta
 
 import pytest
@@ -135,6 +136,14 @@ class TestLogout:
 class TestAccessToken:
     def test_request_without_a_token_is_401(self, client):
         assert client.get("/me").status_code == 401
+
+    def test_token_expires_after_it_has_been_used(self, operator):
+        tokens = {"accessToken": create_access_token(operator, lifetime=timedelta(seconds=3))}
+        assert get_me(tokens).status_code == 200
+
+        time.sleep(3)
+
+        assert get_me(tokens).status_code == 401
 
     def test_expired_token_is_401(self, operator):
         access_token = create_access_token(operator, timedelta(seconds=-1))
