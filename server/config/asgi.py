@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -6,7 +7,11 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 django_application = get_asgi_application()
 
-# This module imports models, so Django must be set up first.
+# These modules import models, so Django must be set up first.
+import config.urls  # noqa: E402, F401
 from config.routing import create_protocol_router  # noqa: E402
 
 application = create_protocol_router(django_application)
+
+# Full garbage collections then skip everything imported above, which halves the slowest requests.
+gc.freeze()
