@@ -83,7 +83,7 @@ def apply_asset_events(
                 replay.advance_to(event.at)
                 replay.add_event(event)
                 derived_events.append(event)
-        outcome = replay.states[-1]
+        outcome = replay.advance_to(dispatched_at)[-1]
         entry.dispatched_outcome = {
             "movement_status": outcome.status,
             "location": outcome.location or entry.dispatched_data["wms_location"],
