@@ -13,5 +13,6 @@ from config.routing import create_protocol_router  # noqa: E402
 
 application = create_protocol_router(django_application)
 
-# Full garbage collections then skip everything imported above, which halves the slowest requests.
+# Garbage collection then skips the imported modules, which halves the time of the slowest requests.
+# config.urls is imported above so that this includes the views.
 gc.freeze()
