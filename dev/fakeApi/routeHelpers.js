@@ -9,7 +9,7 @@ export class RouteError extends Error {
   }
 }
 
-export function paginate(rows, { cursor = 0 }) {
+export function paginateRows(rows, { cursor = 0 }) {
   const endIndex = Number(cursor) + PAGE_SIZE;
   return {
     results: rows.slice(Number(cursor), endIndex),

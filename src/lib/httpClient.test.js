@@ -15,14 +15,14 @@ async function createAppWithExpiredToken(options) {
 /** Creates an app in which the operator takes over while the request to `path` is in flight. */
 async function createAppThatSwitchesUserDuring(path) {
   const fakeApi = createFakeApi();
-  async function adapter(config) {
+  async function sendRequest(config) {
     if (config.url === path) {
       await app.store.dispatch(signOut());
       await app.store.dispatch(signIn(findLogin({ role: "operator" })));
     }
     return fakeApi.adapter(config);
   }
-  const app = await createAppWithExpiredToken({ fakeApi: { ...fakeApi, adapter } });
+  const app = await createAppWithExpiredToken({ fakeApi: { ...fakeApi, adapter: sendRequest } });
   return app;
 }
 

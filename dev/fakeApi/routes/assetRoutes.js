@@ -1,4 +1,4 @@
-import { filterBySite, findInScope, matchesSearch, paginate } from "../routeHelpers";
+import { filterBySite, findInScope, matchesSearch, paginateRows } from "../routeHelpers";
 
 const getAssetSample = ({ assets }) => ({ params: { id: assets[0].id } });
 
@@ -13,7 +13,7 @@ export const assetRoutes = [
           matchesSearch(q, [asset.wmsId, asset.markerCode, asset.sku]) &&
           (!wmsId || asset.wmsId === wmsId),
       );
-      return paginate(assets, request.query);
+      return paginateRows(assets, request.query);
     },
   },
   {
@@ -31,7 +31,7 @@ export const assetRoutes = [
       const events = request.records.assetEvents
         .filter((event) => event.assetId === asset.id)
         .sort((first, second) => second.at.localeCompare(first.at));
-      return paginate(events, request.query);
+      return paginateRows(events, request.query);
     },
   },
 ];

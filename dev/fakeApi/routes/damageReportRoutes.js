@@ -7,7 +7,7 @@ import {
   setReportStatus,
 } from "../createDamageRecords";
 import { buildAssetEvent, buildId } from "../recordBuilders";
-import { filterBySite, findInScope, paginate, RouteError } from "../routeHelpers";
+import { filterBySite, findInScope, paginateRows, RouteError } from "../routeHelpers";
 
 const FILTER_NAMES = ["status", "typeId", "assetId", "shipmentId", "createdBy"];
 
@@ -89,7 +89,7 @@ export const damageReportRoutes = [
         .filter((report) =>
           FILTER_NAMES.every((name) => !query[name] || report[name] === query[name]),
         );
-      return paginate(reports, query);
+      return paginateRows(reports, query);
     },
   },
   {

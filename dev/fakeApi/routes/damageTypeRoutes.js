@@ -1,5 +1,5 @@
 import { buildDamageType } from "../createDamageRecords";
-import { filterBySite, findInScope, paginate } from "../routeHelpers";
+import { filterBySite, findInScope, paginateRows } from "../routeHelpers";
 
 export const damageTypeRoutes = [
   {
@@ -10,7 +10,7 @@ export const damageTypeRoutes = [
       const damageTypes = filterBySite(request.records.damageTypes, request)
         .filter((damageType) => !active || String(damageType.active) === active)
         .sort((first, second) => first.label.localeCompare(second.label));
-      return paginate(damageTypes, request.query);
+      return paginateRows(damageTypes, request.query);
     },
   },
   {

@@ -1,4 +1,4 @@
-import { findInScope, paginate } from "../routeHelpers";
+import { findInScope, paginateRows } from "../routeHelpers";
 import { getShipmentSample } from "./shipmentRoutes";
 
 const findFileName = (request) => findInScope(request.records.evidence, request).fileName;
@@ -13,7 +13,7 @@ export const evidenceRoutes = [
       const evidence = request.records.evidence
         .filter((item) => item.shipmentId === shipment.id)
         .map((item) => ({ ...item, fileName: undefined }));
-      return paginate(evidence, request.query);
+      return paginateRows(evidence, request.query);
     },
   },
   { method: "GET", path: "/evidence/{id}/media", isFile: true, handle: findFileName },

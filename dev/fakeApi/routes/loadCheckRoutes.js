@@ -1,6 +1,6 @@
 import { buildDiscrepancy, buildWrongLoad } from "../loadCheckRecords";
 import { getPastInstant } from "../recordBuilders";
-import { filterBySite, findInScope, paginate, RouteError } from "../routeHelpers";
+import { filterBySite, findInScope, paginateRows, RouteError } from "../routeHelpers";
 import { getShipmentSample, listManifest } from "./shipmentRoutes";
 
 const SUPERVISOR_ROLES = ["supervisor", "admin"];
@@ -122,13 +122,13 @@ export const loadCheckRoutes = [
       const openLoads = filterBySite(request.records.wrongLoads, request).filter(
         ({ dismissal }) => !dismissal,
       );
-      return paginate(openLoads.map(buildAlert).reverse(), request.query);
+      return paginateRows(openLoads.map(buildAlert).reverse(), request.query);
     },
   },
   {
     method: "GET",
     path: "/feed-status",
     handle: (request) =>
-      paginate(filterBySite(request.records.feedStatuses, request), request.query),
+      paginateRows(filterBySite(request.records.feedStatuses, request), request.query),
   },
 ];

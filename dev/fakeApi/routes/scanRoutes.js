@@ -1,6 +1,6 @@
 import { normalizeMarkerCode } from "@/domain/markers";
 
-import { filterBySite, paginate, RouteError } from "../routeHelpers";
+import { filterBySite, paginateRows, RouteError } from "../routeHelpers";
 import { listManifest } from "./shipmentRoutes";
 
 const OPEN_STATUSES = ["planned", "picking", "loading", "loaded"];
@@ -27,7 +27,7 @@ export const scanRoutes = [
       const shipments = filterBySite(records.shipments, request).filter(({ status }) =>
         OPEN_STATUSES.includes(status),
       );
-      const { results, nextCursor } = paginate(shipments, query);
+      const { results, nextCursor } = paginateRows(shipments, query);
       const addAssets = (shipment) => ({ ...shipment, assets: listManifest(shipment, records) });
       return { results: results.map(addAssets), nextCursor };
     },

@@ -1,4 +1,4 @@
-import { filterBySite, findInScope, matchesSearch, paginate } from "../routeHelpers";
+import { filterBySite, findInScope, matchesSearch, paginateRows } from "../routeHelpers";
 
 const LOADED_STATUSES = ["loaded", "dispatched", "delivered"];
 
@@ -40,7 +40,7 @@ export const shipmentRoutes = [
       const shipments = filterBySite(request.records.shipments, request)
         .filter((shipment) => matchesFilters(shipment, request.query))
         .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
-      return paginate(shipments, request.query);
+      return paginateRows(shipments, request.query);
     },
   },
   {
@@ -55,7 +55,7 @@ export const shipmentRoutes = [
     sampleRequest: getShipmentSample,
     handle(request) {
       const shipment = findInScope(request.records.shipments, request);
-      return paginate(listManifest(shipment, request.records), request.query);
+      return paginateRows(listManifest(shipment, request.records), request.query);
     },
   },
 ];

@@ -1,5 +1,5 @@
 import { buildUser } from "../recordBuilders";
-import { matchesSearch, paginate, RouteError } from "../routeHelpers";
+import { matchesSearch, paginateRows, RouteError } from "../routeHelpers";
 
 const roles = ["admin"];
 
@@ -24,7 +24,7 @@ export const userRoutes = [
       const users = listUsersInScope(request)
         .filter((user) => matchesSearch(request.query.q, [user.displayName, user.email]))
         .sort((first, second) => first.displayName.localeCompare(second.displayName));
-      return paginate(users, request.query);
+      return paginateRows(users, request.query);
     },
   },
   {

@@ -8,11 +8,11 @@ SSCC = "395201230000010424"
 
 @pytest.fixture
 def download_labels(feed, operator_client):
-    def download(assets):
+    def download_pdf(assets):
         shipment = feed.post_shipment("SH-1", 0, assets, destination="Łódź <b>2</b>")
         return operator_client.get(f"/shipments/{shipment.id}/labels.pdf")
 
-    return download
+    return download_pdf
 
 
 def decode_markers(pdf):

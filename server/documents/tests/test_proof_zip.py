@@ -23,12 +23,12 @@ def shipment(feed):
 
 @pytest.fixture
 def unpack_proof(shipment, supervisor_client, tmp_path):
-    def unpack():
+    def unpack_archive():
         response = supervisor_client.get(f"/shipments/{shipment.id}/proof.zip")
         ZipFile(io.BytesIO(response.getvalue())).extractall(tmp_path / "proof")
         return tmp_path / "proof"
 
-    return unpack
+    return unpack_archive
 
 
 def list_files(directory):
